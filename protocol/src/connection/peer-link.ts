@@ -12,7 +12,7 @@ export interface PeerCapabilities {
   hasClipboardRequests: boolean;
 }
 
-/** The authenticated connections to one peer, from either end. Both channels close together. */
+/** The authenticated connections to one peer, from either end. The link ends when `fileChannel` closes. */
 export interface PeerLink {
   readonly capabilities: PeerCapabilities;
   readonly sessionChannel: MessageChannel;

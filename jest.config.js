@@ -1,4 +1,4 @@
-const ESM_PACKAGES = ['@noble', 'mobx', 'nanoevents'];
+const ESM_PACKAGES = ['@noble', '@peculiar', 'asn1js', 'mobx', 'nanoevents'];
 const REACT_NATIVE_PACKAGES = ['react-native', '@react-native', 'expo', '@expo', '@react-navigation'];
 const modulePathIgnorePatterns = ['<rootDir>/(companion|phone|phone/dev|benchmarks)/dist/', '<rootDir>/phone/android/'];
 

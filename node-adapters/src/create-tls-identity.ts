@@ -1,3 +1,5 @@
+// @peculiar/x509 requires this polyfill to be loaded first.
+import 'reflect-metadata';
 import { X509CertificateGenerator } from '@peculiar/x509';
 import { KeyObject, webcrypto } from 'node:crypto';
 import type { TlsIdentity } from './certificate';

@@ -1,0 +1,12 @@
+import { computeBroadcastHost, getLocalInterfaces } from './local-interfaces';
+
+test.each([
+  ['192.168.1.20', '255.255.255.0', '192.168.1.255'],
+  ['172.20.17.3', '255.255.240.0', '172.20.31.255'],
+])('%s with netmask %s broadcasts to %s', (host, netmask, expectedHost) => {
+  expect(computeBroadcastHost(host, netmask)).toBe(expectedHost);
+});
+
+test('a loopback host has no broadcast address', () => {
+  expect(getLocalInterfaces('127.0.0.1').map(({ broadcastHost }) => broadcastHost)).toEqual(['127.0.0.1']);
+});

@@ -1,0 +1,143 @@
+import type { DeviceKind } from '@pc-mouse-control/protocol/messages/fields';
+import { isTransferActive } from '@pc-mouse-control/protocol/transfer/transfer';
+import type { TransferFailureReason, TransferRow } from '@pc-mouse-control/protocol/transfer/transfer';
+
+const BYTE_UNITS = ['B', 'KB', 'MB', 'GB', 'TB'];
+const SEPARATOR = ' · ';
+/** The extension and the end of the stem, which often holds a number or a date. */
+const NAME_TAIL_LENGTH = 10;
+
+/** Who is at the two ends of a transfer. */
+export interface TransferContext {
+  localKind: DeviceKind;
+  peerName: string;
+  isPeerConnected: boolean;
+}
+
+export interface TransferTotals {
+  activeCount: number;
+  sizeBytes: number;
+  bytesDone: number;
+  bytesPerSecond: number;
+}
+
+export function formatInteger(value: number): string {
+  return value.toLocaleString('en-US');
+}
+
+export function formatItemCount(count: number, singularNoun: string): string {
+  return `${formatInteger(count)} ${singularNoun}${count === 1 ? '' : 's'}`;
+}
+
+export function formatByteCount(byteCount: number): string {
+  let value = byteCount;
+  let unitIndex = 0;
+  for (; value >= 999.5 && unitIndex < BYTE_UNITS.length - 1; unitIndex++) value /= 1024;
+  return `${value.toFixed(unitIndex > 0 && value < 9.95 ? 1 : 0)} ${BYTE_UNITS[unitIndex]}`;
+}
+
+export function formatTimeLeft(durationSeconds: number): string {
+  const seconds = Math.max(1, Math.ceil(durationSeconds));
+  if (seconds < 60) return `${seconds} s left`;
+  const minutes = Math.round(seconds / 60);
+  return minutes < 60 ? `${minutes} min left` : `${Math.floor(minutes / 60)} h ${minutes % 60} min left`;
+}
+
+/** Returns a value from 0 to 1. */
+export function getProgressFraction({ bytesDone, sizeBytes }: Pick<TransferRow, 'bytesDone' | 'sizeBytes'>): number {
+  return sizeBytes === 0 ? 0 : Math.min(1, bytesDone / sizeBytes);
+}
+
+/** For example "12 MB of 1.2 GB · 24 MB/s · 50 s left". */
+export function formatProgress(progress: Pick<TransferRow, 'bytesDone' | 'sizeBytes' | 'bytesPerSecond'>): string {
+  const { bytesDone, sizeBytes, bytesPerSecond } = progress;
+  const amount = `${formatByteCount(bytesDone)} of ${formatByteCount(sizeBytes)}`;
+  if (!bytesPerSecond) return amount;
+  const timeLeft = formatTimeLeft((sizeBytes - bytesDone) / bytesPerSecond);
+  return [amount, `${formatByteCount(bytesPerSecond)}/s`, timeLeft].join(SEPARATOR);
+}
+
+/** Sums the queued and running rows. */
+export function computeTotals(rows: readonly TransferRow[]): TransferTotals {
+  const totals = { activeCount: 0, sizeBytes: 0, bytesDone: 0, bytesPerSecond: 0 };
+  for (const row of rows.filter(isTransferActive)) {
+    totals.activeCount += 1;
+    totals.sizeBytes += row.sizeBytes;
+    totals.bytesDone += row.bytesDone;
+    totals.bytesPerSecond += row.bytesPerSecond ?? 0;
+  }
+  return totals;
+}
+
+/** Splits `name` so that a layout can shorten `head` and keep the extension visible. */
+export function splitFileName(name: string): { head: string; tail: string } {
+  const characters = [...name];
+  return { head: characters.slice(0, -NAME_TAIL_LENGTH).join(''), tail: characters.slice(-NAME_TAIL_LENGTH).join('') };
+}
+
+function getFailureText(reason: TransferFailureReason, isSend: boolean, context: TransferContext): string {
+  const { peerName } = context;
+  const receiverName = isSend ? peerName : context.localKind === 'android' ? 'this phone' : 'this PC';
+  switch (reason) {
+    case 'sourceMissing':
+      return isSend
+        ? 'The file was moved or deleted. Choose it again.'
+        : `The file was moved or deleted on ${peerName}.`;
+    case 'windowClosed':
+      return isSend
+        ? 'The window was closed. Drop the file here again to continue.'
+        : `The window on ${peerName} was closed. Drop the file there again to continue.`;
+    case 'directoryUnavailable':
+      return `The receive folder on ${receiverName} can’t be used. Choose another in Settings.`;
+    case 'diskFull':
+      return `Not enough space on ${receiverName}.`;
+    case 'ioError':
+      return 'The file couldn’t be read or saved.';
+    case 'hashMismatch':
+      return 'The file was damaged on the way, so it wasn’t saved.';
+    case 'sizeMismatch':
+      return 'The file arrived with the wrong size, so it wasn’t saved.';
+    case 'sourceChanged':
+      return 'The file changed while it was being sent.';
+    case 'notOffered':
+      return `${peerName} no longer offers this file. Send it again from there.`;
+    case 'retryUnsupported':
+      return `The app on ${peerName} can’t repeat a file on request. Send it again from there.`;
+    case 'connectionLost':
+      return `The connection to ${peerName} was lost.`;
+    case 'expired':
+      return 'Not finished within 7 days.';
+    case 'cancelledByPeer':
+      return `Cancelled on ${peerName}`;
+  }
+}
+
+/** The reason to show under a failed row; `null` in any other state. */
+export function getTransferErrorText(row: TransferRow, context: TransferContext): string | null {
+  if (row.state !== 'failed') return null;
+  return getFailureText(row.failureReason ?? 'ioError', row.direction === 'send', context);
+}
+
+/** The line under a row's name: its size and its state in words. */
+export function getTransferStatusText(row: TransferRow, context: TransferContext): string {
+  const { peerName, isPeerConnected } = context;
+  const isSend = row.direction === 'send';
+  const size = row.kind === 'text' ? formatItemCount(row.sizeBytes, 'character') : formatByteCount(row.sizeBytes);
+  switch (row.state) {
+    case 'queued':
+      return [
+        row.bytesDone > 0 ? formatProgress(row) : size,
+        isPeerConnected ? 'Queued' : `Waiting for ${peerName}`,
+      ].join(SEPARATOR);
+    case 'running':
+      return formatProgress(row);
+    case 'done':
+      return [size, isSend ? `Sent to ${peerName}` : `Received from ${peerName}`].join(SEPARATOR);
+    case 'failed':
+      return [size, 'Failed'].join(SEPARATOR);
+    case 'cancelled':
+      return [size, row.failureReason ? getFailureText(row.failureReason, isSend, context) : 'Cancelled'].join(
+        SEPARATOR,
+      );
+  }
+}

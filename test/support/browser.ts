@@ -1,0 +1,29 @@
+import path from 'node:path';
+import { chromium, type Browser } from 'playwright-core';
+import which from 'which';
+
+const COMMAND_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable', 'microsoft-edge'];
+const MACOS_EXECUTABLES = ['Google Chrome', 'Chromium'].map(
+  (name) => `/Applications/${name}.app/Contents/MacOS/${name}`,
+);
+const WINDOWS_EXECUTABLES = [process.env.PROGRAMFILES, process.env['PROGRAMFILES(X86)'], process.env.LOCALAPPDATA]
+  .filter((directory) => directory !== undefined)
+  .flatMap((directory) => [
+    path.join(directory, 'Google/Chrome/Application/chrome.exe'),
+    path.join(directory, 'Microsoft/Edge/Application/msedge.exe'),
+  ]);
+
+function findChromium(): string {
+  const { CHROMIUM_PATH } = process.env;
+  const candidates = CHROMIUM_PATH ? [CHROMIUM_PATH] : [...COMMAND_NAMES, ...MACOS_EXECUTABLES, ...WINDOWS_EXECUTABLES];
+  for (const candidate of candidates) {
+    const executablePath = which.sync(candidate, { nothrow: true });
+    if (executablePath !== null) return executablePath;
+  }
+  throw new Error(`Chromium not found (tried ${candidates.join(', ')}). Set CHROMIUM_PATH to its executable.`);
+}
+
+/** Launches the installed Chromium, Chrome or Edge, headless. `CHROMIUM_PATH` overrides the search. */
+export function launchBrowser(): Promise<Browser> {
+  return chromium.launch({ executablePath: findChromium() });
+}

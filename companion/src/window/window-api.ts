@@ -1,0 +1,203 @@
+/**
+ * The contract between the companion and its window; it imports nothing that a browser lacks. The window's URL is
+ * `http://127.0.0.1:PORT/TOKEN/`, and every path here is relative to it, so that each request carries the token.
+ */
+import { EDGES, type Edge, type Size } from '@pc-mouse-control/protocol/geometry';
+import type { ConnectionState } from '@pc-mouse-control/protocol/connection/client-session';
+import type { PairingCodeState } from '@pc-mouse-control/protocol/handshake/pairing-code-issuer';
+import { countField, idField, textField, type DeviceKind } from '@pc-mouse-control/protocol/messages/fields';
+import type { ControlUnavailableReason } from '@pc-mouse-control/protocol/messages/input';
+import type { AddressProblem } from '@pc-mouse-control/protocol/address';
+import * as z from 'zod/mini';
+import type { HostProblem, JoinProblem } from '../features/diagnostics/diagnosis';
+import { placementSchema, type Placement, type Zone } from '../features/layout/layout';
+import type { Notice } from '../features/notices/notice';
+import { settingsSchema, type Settings } from '../features/settings/settings';
+import type { Monitor } from '../platform/desktop';
+
+/** A WebSocket. The companion sends a `WindowState` at once and after each change; the window may send a `TransferRange`. */
+export const STATE_PATH = 'api/state';
+/** POST a `WindowCommand` as JSON; the response is a `CommandResult`. */
+export const COMMAND_PATH = 'api/command';
+/** POST one file's bytes to `getUploadPath(...)`; the response is a `CommandResult`. A directory is one request a file. */
+export const UPLOAD_PATH = 'api/upload';
+
+export const MAX_TRANSFER_ROWS = 200;
+export const DEFAULT_TRANSFER_RANGE: TransferRange = { startIndex: 0, rowCount: 50 };
+
+export interface WindowDevice {
+  deviceId: string;
+  name: string;
+  kind: DeviceKind;
+  /** `controlling`: the device has the pointer. `viewing`: it views this PC. */
+  state: 'offline' | 'connected' | 'controlling' | 'viewing';
+  /** Why a connected device cannot take the pointer, or `null`. */
+  controlProblem: ControlUnavailableReason | 'controlUnavailable' | null;
+  host: string | null;
+  roundTripMs: number | null;
+  screenSize: Size | null;
+  /** `null` until the device first connects. */
+  placement: Placement | null;
+  pairedAtEpochMs: number;
+  lastConnectedAtEpochMs: number | null;
+}
+
+export interface WindowDiscoveredPc {
+  hostId: string;
+  name: string;
+  /** `HOST:PORT`. */
+  address: string;
+}
+
+/** A PC whose mouse and keyboard can control this one. */
+export interface WindowJoinedPc extends WindowDiscoveredPc {
+  /** The edge of that PC's screen where this PC sits. */
+  edge: Edge;
+  state: ConnectionState;
+  problem: JoinProblem | null;
+  /** Whether it answers discovery. A connected PC that does not means that discovery is blocked. */
+  isDiscovered: boolean;
+  roundTripMs: number | null;
+}
+
+export type PointerOwner =
+  | { kind: 'local' }
+  /** This PC's pointer is on a device. */
+  | { kind: 'device'; deviceId: string }
+  /** A joined PC's pointer is on this PC. */
+  | { kind: 'joinedPc'; hostId: string };
+
+export interface WindowDiagnostics {
+  /** In the order in which to fix them. */
+  problems: HostProblem[];
+  /** The UDP port of discovery. */
+  discoveryPort: number;
+  /** Whether this desktop has a firewall check. */
+  isFirewallChecked: boolean;
+}
+
+export interface WindowFileProblem {
+  filePath: string;
+  problem: 'damaged' | 'newerVersion' | 'unreadable';
+}
+
+export interface WindowTransfers {
+  /** Where files and text can be sent. */
+  destinations: { peerId: string; name: string; kind: DeviceKind; isConnected: boolean }[];
+}
+
+export interface WindowState {
+  pc: { name: string; hosts: string[]; port: number };
+  pairing: PairingCodeState;
+  /** A device that proved the code and claims the id of a paired one. */
+  pendingReplacement: { deviceId: string; oldName: string; newName: string; expiresAtEpochMs: number } | null;
+  devices: WindowDevice[];
+  /** One zone for each placed device. A connected device also takes the share of offline ones on its segment. */
+  layout: { monitors: Monitor[]; zones: Zone[] };
+  isPaused: boolean;
+  pointerOwner: PointerOwner;
+  /** Newest first. */
+  notices: Notice[];
+  /** Other PCs on the network that this one has not joined. */
+  discoveredPcs: WindowDiscoveredPc[];
+  joinedPcs: WindowJoinedPc[];
+  /** `confirming`: the other PC asks its user whether to replace an earlier pairing. */
+  joinStep: 'idle' | 'pairing' | 'confirming';
+  diagnostics: WindowDiagnostics;
+  settings: Settings;
+  /** The directory in effect. While `isSetByFlag`, the setting does not apply. */
+  receiveDirectory: { path: string; isSetByFlag: boolean };
+  /** `null` where the desktop has no autostart. `isOffered` holds from the first pairing until `setAutostart`. */
+  autostart: { isEnabled: boolean; isOffered: boolean } | null;
+  /** Files that could not be loaded. They are untouched, and changes to their data are not saved until `resetFile`. */
+  fileProblems: WindowFileProblem[];
+  pendingApproval: { approvalId: string; deviceId: string; deviceName: string; expiresAtEpochMs: number } | null;
+  activeShare: { deviceId: string; deviceName: string; startedAtEpochMs: number } | null;
+  transfers: WindowTransfers;
+}
+
+/** The transfer rows that this window shows. */
+export const transferRangeSchema = z.object({
+  startIndex: countField,
+  rowCount: countField.check(z.lte(MAX_TRANSFER_ROWS)),
+});
+
+const edgeField = z.enum(EDGES);
+const peerIdField = z.string().check(z.maxLength(256));
+
+export const windowCommandSchema = z.discriminatedUnion('type', [
+  // "Add device" and "New code".
+  z.object({ type: z.literal('openPairing') }),
+  z.object({ type: z.literal('closePairing') }),
+  z.object({ type: z.literal('answerReplacement'), deviceId: idField, isAllowed: z.boolean() }),
+  z.object({ type: z.literal('removeDevice'), deviceId: idField }),
+  z.object({ type: z.literal('placeDevice'), deviceId: idField, placement: placementSchema }),
+  z.object({ type: z.literal('setPaused'), isPaused: z.boolean() }),
+  z.object({ type: z.literal('dismissNotice'), noticeId: z.int() }),
+  // `address` and `code` are as typed. After `alreadyJoined`, leave that PC first.
+  z.object({ type: z.literal('joinPc'), address: z.string(), code: z.string(), edge: edgeField }),
+  z.object({ type: z.literal('leavePc'), hostId: idField }),
+  z.object({ type: z.literal('reconnectPc'), hostId: idField }),
+  z.object({ type: z.literal('setJoinedEdge'), hostId: idField, edge: edgeField }),
+  z.object({ type: z.literal('refreshDiagnostics') }),
+  z.object({ type: z.literal('openFirewallSettings'), problem: z.enum(['publicProfile', 'blockRule']) }),
+  z.object({ type: z.literal('updateSettings'), changes: z.partial(settingsSchema) }),
+  // Also answers the offer.
+  z.object({ type: z.literal('setAutostart'), isEnabled: z.boolean() }),
+  // Renames a file of `fileProblems`, and saves again.
+  z.object({ type: z.literal('resetFile'), filePath: z.string() }),
+  z.object({ type: z.literal('answerApproval'), approvalId: idField, isApproved: z.boolean() }),
+  z.object({ type: z.literal('stopSharing') }),
+  z.object({ type: z.literal('sendText'), peerId: peerIdField, text: textField }),
+  z.object({ type: z.literal('quit') }),
+]);
+
+export type TransferRange = z.infer<typeof transferRangeSchema>;
+export type WindowCommand = z.infer<typeof windowCommandSchema>;
+
+export type JoinFailureReason =
+  | AddressProblem
+  | JoinProblem
+  | 'invalidCode'
+  | 'badCode'
+  | 'expired'
+  | 'declined'
+  | 'ownAddress'
+  | 'alreadyJoined'
+  | 'joinInProgress';
+
+export type CommandFailureReason =
+  | JoinFailureReason
+  | 'invalidCommand'
+  /** The device, PC, file or transfer no longer exists. */
+  | 'notFound'
+  /** The receive directory is not an absolute path to a directory that can be written to. */
+  | 'invalidDirectory'
+  | 'saveFailed'
+  /** This desktop lacks the capability. */
+  | 'unsupported'
+  | 'unexpectedError';
+
+export interface CommandFailure {
+  isSuccess: false;
+  reason: CommandFailureReason;
+  /** With `badCode`. */
+  attemptsLeft?: number;
+  retryAfterMs?: number;
+}
+
+export type CommandResult = { isSuccess: true } | CommandFailure;
+
+export const uploadParametersSchema = z.object({
+  peerId: peerIdField,
+  name: z.string().check(z.minLength(1)),
+  sizeBytes: z.pipe(z.coerce.number(), countField),
+  modifiedAtEpochMs: z.coerce.number(),
+});
+
+export type UploadParameters = z.infer<typeof uploadParametersSchema>;
+
+export function getUploadPath(parameters: UploadParameters): string {
+  const entries = Object.entries(parameters).map(([name, value]): [string, string] => [name, String(value)]);
+  return `${UPLOAD_PATH}?${new URLSearchParams(entries)}`;
+}

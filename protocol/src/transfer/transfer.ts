@@ -51,7 +51,10 @@ export const transferSchema = z.object({
 export type Transfer = Readonly<z.infer<typeof transferSchema>>;
 
 /** What a list shows of a transfer. */
-export interface TransferRow extends Omit<Transfer, 'wireId' | 'partialUri' | 'text'> {
+export interface TransferRow extends Omit<
+  Transfer,
+  'wireId' | 'localUri' | 'partialUri' | 'text' | 'modifiedAtMs' | 'updatedAtMs'
+> {
   /** `null` unless the transfer is running and its rate has been measured. */
   readonly bytesPerSecond: number | null;
   /** The text, when it is one `http:` or `https:` URL. */
@@ -83,3 +86,6 @@ export function getTransferFailureReason(error: unknown): TransferFailureReason 
 export function parseFailureReason(reason: string | undefined): TransferFailureReason {
   return TRANSFER_FAILURE_REASONS.find((knownReason) => knownReason === reason) ?? 'ioError';
 }
+
+/** For cleanup whose failure changes nothing about the outcome of a transfer. */
+export function ignoreError(): void {}

@@ -1,0 +1,63 @@
+import { MAX_TEXT_LENGTH } from '@pc-mouse-control/protocol/limits';
+import type { Modifier } from '@pc-mouse-control/protocol/messages/input';
+import type { Message } from '@pc-mouse-control/protocol/messages/message';
+import { makeAutoObservable } from 'mobx';
+import { countGraphemes } from 'unicode-segmenter/grapheme';
+
+/** Gives Backspace something to delete, since a soft keyboard reports only changes to the text. */
+const FIELD_PADDING = ' '.repeat(64);
+const MIN_FIELD_LENGTH = 8;
+const MAX_FIELD_LENGTH = 2_000;
+
+/** The hidden field's `maxLength`, which keeps a paste within one message. */
+export const FIELD_LENGTH_LIMIT = MAX_TEXT_LENGTH;
+
+/** Turns edits of a hidden text field, and the keys of the extra row, into the PC's key input. */
+export class RemoteKeyboard {
+  /** The hidden field's value. Its caret stays at the end. */
+  fieldText = FIELD_PADDING;
+  /** These apply to the next key only. */
+  latchedModifiers: Modifier[] = [];
+
+  constructor(private readonly sendMessage: (message: Message) => void) {
+    makeAutoObservable(this);
+  }
+
+  reset(): void {
+    this.fieldText = FIELD_PADDING;
+    this.latchedModifiers = [];
+  }
+
+  /** A second tap on Win presses that key alone, which opens the Start menu. */
+  toggleModifier(modifier: Modifier): void {
+    const wasLatched = this.latchedModifiers.includes(modifier);
+    this.latchedModifiers = wasLatched
+      ? this.latchedModifiers.filter((other) => other !== modifier)
+      : [...this.latchedModifiers, modifier];
+    if (wasLatched && modifier === 'meta') this.pressKey('MetaLeft');
+  }
+
+  /** `code` is a W3C `KeyboardEvent.code`. */
+  pressKey(code: string): void {
+    this.sendKey(code, '');
+  }
+
+  setFieldText(text: string): void {
+    const oldCharacters = [...this.fieldText];
+    const newCharacters = [...text];
+    let commonCount = 0;
+    while (commonCount < oldCharacters.length && oldCharacters[commonCount] === newCharacters[commonCount])
+      commonCount++;
+
+    const deletedCount = countGraphemes(oldCharacters.slice(commonCount).join(''));
+    for (let index = 0; index < deletedCount; index++) this.pressKey('Backspace');
+    const insertedText = newCharacters.slice(commonCount).join('');
+    if (insertedText !== '') this.sendKey('', insertedText);
+    this.fieldText = text.length < MIN_FIELD_LENGTH || text.length > MAX_FIELD_LENGTH ? FIELD_PADDING : text;
+  }
+
+  private sendKey(code: string, text: string): void {
+    this.sendMessage({ t: 'key', code, text, mods: [...this.latchedModifiers] });
+    this.latchedModifiers = [];
+  }
+}

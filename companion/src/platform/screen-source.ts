@@ -3,6 +3,8 @@ import type { Frame } from 'node-av/lib';
 
 export const AUDIO_SAMPLE_RATE_HZ = 48_000;
 export const AUDIO_CHANNEL_COUNT = 2;
+/** One 16-bit sample for each channel. */
+export const AUDIO_BLOCK_BYTES = 2 * AUDIO_CHANNEL_COUNT;
 
 export interface ScreenGrabber<Image = Frame> {
   /**

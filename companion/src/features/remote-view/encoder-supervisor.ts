@@ -8,6 +8,8 @@ import type { EncoderProcess } from './encoder-process';
 
 export const RESTART_DELAYS_MS = [100, 500, 1_000, 2_000];
 export const FIRST_FRAME_TIMEOUT_MS = 20_000;
+/** A graphics driver can hang while its encoder opens. */
+export const HARDWARE_FIRST_FRAME_TIMEOUT_MS = 5_000;
 /** A process that delivered frames for this long starts a new count of failures. */
 export const STABLE_DURATION_MS = 10_000;
 /** A display mode change ends Desktop Duplication once, so only a second failure rules out the graphics adapter. */
@@ -22,6 +24,8 @@ export interface EncoderSettings {
 
 export interface EncoderSupervisorEvents {
   report(report: EncoderReport): void;
+  /** A running process was stopped or crashed. */
+  interruption(): void;
   restartingChange(): void;
   /** Every restart failed. */
   failure(): void;
@@ -62,9 +66,11 @@ export class EncoderSupervisor {
 
   stopProcess(): void {
     this.timer.cancel();
-    this.encoder?.kill();
+    if (this.encoder === null) return;
+    this.encoder.kill();
     this.encoder = null;
     this.firstFrameAtMs = null;
+    this.events.emit('interruption');
   }
 
   private startProcess(): void {
@@ -73,8 +79,11 @@ export class EncoderSupervisor {
     this.encoder = this.startEncoder();
     this.encoder.events.on('report', (report) => this.handleReport(report));
     this.encoder.events.on('exit', () => this.handleFailure());
-    this.timer.start(FIRST_FRAME_TIMEOUT_MS, () => this.handleFailure());
     const { isHardwareAllowed, nextSequenceNumber } = this;
+    this.timer.start(isHardwareAllowed ? HARDWARE_FIRST_FRAME_TIMEOUT_MS : FIRST_FRAME_TIMEOUT_MS, () => {
+      this.isHardwareAllowed = false;
+      this.handleFailure();
+    });
     this.sendCommand({ kind: 'start', bounds, quality, isHardwareAllowed, firstSequenceNumber: nextSequenceNumber });
     this.sendConfiguration();
   }

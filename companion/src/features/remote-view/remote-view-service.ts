@@ -166,7 +166,7 @@ export class RemoteViewService {
   private startShare({ session, deviceName, requestId }: ViewRequest): void {
     const { prompts, scheduler } = this.dependencies;
     this.promptLimiter.resetDevice(session.deviceId);
-    const share = new ScreenShare(session.channel, this.dependencies, () => {
+    const share = new ScreenShare(session, this.dependencies, () => {
       prompts.showNotice(`Stopped sharing with ${deviceName}: this screen could not be captured`);
       this.endShare('captureFailed');
     });

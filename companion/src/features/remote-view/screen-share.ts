@@ -1,4 +1,5 @@
-import type { MessageChannel } from '@pc-mouse-control/protocol/connection/message-channel';
+import type { ServerSession } from '@pc-mouse-control/protocol/connection/server-session';
+import { RECEIVER_SILENCE_TIMEOUT_MS } from '@pc-mouse-control/protocol/limits';
 import type { Message, MessageOfType } from '@pc-mouse-control/protocol/messages/message';
 import { scheduleInterval, type Scheduler } from '@pc-mouse-control/protocol/scheduler';
 import { isDeepStrictEqual } from 'node:util';
@@ -7,8 +8,9 @@ import type { InputInjector } from '../../platform/input';
 import type { EncoderReport } from './encoder-messages';
 import type { EncoderProcess } from './encoder-process';
 import { EncoderSupervisor } from './encoder-supervisor';
+import { ViewerInput } from './viewer-input';
 
-export const LOCK_POLL_INTERVAL_MS = 250;
+export const POLL_INTERVAL_MS = 250;
 const MAX_BUFFERED_BYTES_FOR_AUDIO = 256 * 1024;
 
 export interface ScreenShareDependencies {
@@ -18,7 +20,7 @@ export interface ScreenShareDependencies {
   startEncoder(): EncoderProcess;
 }
 
-/** One approved view: sends the chosen monitor and the PC's audio over `channel`, and injects the viewer's input. */
+/** One approved view: sends the chosen monitor and the PC's audio over `session`, and injects the viewer's input. */
 export class ScreenShare {
   private config: MessageOfType<'viewConfig'> = { t: 'viewConfig', quality: 'high', audioOn: false };
   private monitors: Monitor[];
@@ -27,23 +29,27 @@ export class ScreenShare {
   private nextAudioSequenceNumber = 0;
   private lastStatus: MessageOfType<'viewStatus'> | null = null;
   private readonly supervisor: EncoderSupervisor;
+  private readonly input: ViewerInput;
   private readonly subscriptions: (() => void)[];
 
   constructor(
-    private readonly channel: MessageChannel,
+    private readonly session: ServerSession,
     private readonly dependencies: ScreenShareDependencies,
     onFailure: () => void,
   ) {
-    const { desktop, scheduler, startEncoder } = dependencies;
+    const { desktop, injector, scheduler, startEncoder } = dependencies;
+    this.input = new ViewerInput(injector);
     this.monitors = desktop.getMonitors();
     this.supervisor = new EncoderSupervisor(startEncoder, scheduler);
     this.subscriptions = [
       this.supervisor.events.on('report', (report) => this.forwardReport(report)),
+      this.supervisor.events.on('interruption', () => this.input.releaseAll()),
       this.supervisor.events.on('restartingChange', () => this.sendChangedStatus()),
       this.supervisor.events.on('failure', onFailure),
       desktop.events.on('monitorsChange', () => this.updateCapture()),
-      scheduleInterval(scheduler, LOCK_POLL_INTERVAL_MS, () => {
+      scheduleInterval(scheduler, POLL_INTERVAL_MS, () => {
         if (desktop.isScreenLocked() !== this.isScreenLocked) this.updateCapture();
+        this.checkSilence();
       }),
     ];
   }
@@ -61,12 +67,15 @@ export class ScreenShare {
         return this.supervisor.sendCommand({ kind: 'acknowledge', sequenceNumber: message.sequenceNumber });
       case 'keyFrameRequest':
         return this.supervisor.sendCommand({ kind: 'requestKeyFrame' });
+      default:
+        if (this.isCapturing) this.input.applyMessage(message, this.getViewedMonitor().bounds);
     }
   }
 
   close(): void {
     for (const unsubscribe of this.subscriptions) unsubscribe();
     this.supervisor.stopProcess();
+    this.input.releaseAll();
   }
 
   private get isCapturing(): boolean {
@@ -92,17 +101,27 @@ export class ScreenShare {
     this.sendChangedStatus();
   }
 
+  /** A live viewer answers pings, so silence means a dead link: held input is released before the session times out. */
+  private checkSilence(): void {
+    const silenceMs = this.dependencies.scheduler.getMonotonicMs() - this.session.channel.lastReceivedAtMs;
+    if (silenceMs >= RECEIVER_SILENCE_TIMEOUT_MS) this.input.releaseAll();
+    if (silenceMs >= POLL_INTERVAL_MS) this.session.sendPing();
+  }
+
   private forwardReport(report: EncoderReport): void {
     if (report.kind === 'video') {
-      this.channel.sendMedia(report.header, report.payload);
+      this.session.channel.sendMedia(report.header, report.payload);
     } else if (report.kind === 'audioAvailability') {
       this.isAudioAvailable = report.isAvailable;
       this.sendChangedStatus();
     } else if (this.config.audioOn) {
       const sequenceNumber = this.nextAudioSequenceNumber++;
       // Audio that waits in the send buffer would be too late to play.
-      if (this.channel.socket.getBufferedByteCount() > MAX_BUFFERED_BYTES_FOR_AUDIO) return;
-      this.channel.sendMedia({ t: 'audioFrame', sequenceNumber, timestampUs: report.timestampUs }, report.payload);
+      if (this.session.channel.socket.getBufferedByteCount() > MAX_BUFFERED_BYTES_FOR_AUDIO) return;
+      this.session.channel.sendMedia(
+        { t: 'audioFrame', sequenceNumber, timestampUs: report.timestampUs },
+        report.payload,
+      );
     }
   }
 
@@ -122,6 +141,6 @@ export class ScreenShare {
     };
     if (isDeepStrictEqual(status, this.lastStatus)) return;
     this.lastStatus = status;
-    this.channel.send(status);
+    this.session.send(status);
   }
 }

@@ -1,8 +1,10 @@
 import type { GetRandomBytes } from '@pc-mouse-control/protocol/random';
 import type { Scheduler } from '@pc-mouse-control/protocol/scheduler';
+import type { FileSystem } from '@pc-mouse-control/protocol/transfer/file-system';
 import type { DatagramNetwork, SocketConnector } from '@pc-mouse-control/protocol/transport';
 import type { AccessibilityService } from './accessibility';
 import type { Device } from './device';
+import type { FileAccess, ShareInbox } from './files';
 import type { ForegroundService } from './foreground-service';
 import type { AudioPlayer, VideoDecoder } from './media';
 import type { NetworkMonitor } from './network-monitor';
@@ -27,6 +29,9 @@ export interface PhonePlatform {
   accessibility: AccessibilityService;
   inputConnection: InputConnection;
   fieldEditor: FieldEditor;
+  fileSystem: FileSystem;
+  fileAccess: FileAccess;
+  shareInbox: ShareInbox;
   videoDecoder: VideoDecoder;
   audioPlayer: AudioPlayer;
 }

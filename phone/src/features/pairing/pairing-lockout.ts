@@ -1,0 +1,46 @@
+import { MAX_PAIRING_ATTEMPTS, PAIRING_LOCKOUT_MS } from '@pc-mouse-control/protocol/limits';
+import { Timer, type Scheduler } from '@pc-mouse-control/protocol/scheduler';
+import { action, makeObservable, observable } from 'mobx';
+
+const SECOND_MS = 1_000;
+
+/** The phone's own limit on failed attempts, across all PCs. It also bounds the guesses of a machine posing as one. */
+export class PairingLockout {
+  /** Counts down once a second; 0 when not locked. */
+  remainingSeconds = 0;
+  private failedAttemptCount = 0;
+  private readonly timer: Timer;
+
+  constructor(private readonly scheduler: Scheduler) {
+    this.timer = new Timer(scheduler);
+    makeObservable<this, 'updateCountdown'>(this, { remainingSeconds: observable, updateCountdown: action });
+  }
+
+  /** Returns the attempts left: the lower of the phone's count and the PC's. At 0 the lockout starts. */
+  recordFailedAttempt(pcAttemptsLeft = Infinity, pcRetryAfterMs = PAIRING_LOCKOUT_MS): number {
+    const ownAttemptsLeft = MAX_PAIRING_ATTEMPTS - ++this.failedAttemptCount;
+    if (ownAttemptsLeft === 0) this.startLockout(PAIRING_LOCKOUT_MS);
+    else if (pcAttemptsLeft === 0) this.startLockout(Math.min(pcRetryAfterMs, PAIRING_LOCKOUT_MS));
+    // A short `pcRetryAfterMs` must not renew the phone's attempts.
+    if (ownAttemptsLeft === 0) this.resetAttempts();
+    return Math.min(ownAttemptsLeft, pcAttemptsLeft);
+  }
+
+  resetAttempts(): void {
+    this.failedAttemptCount = 0;
+  }
+
+  dispose(): void {
+    this.timer.cancel();
+  }
+
+  private startLockout(durationMs: number): void {
+    this.updateCountdown(this.scheduler.getMonotonicMs() + durationMs);
+  }
+
+  private updateCountdown(endsAtMs: number): void {
+    const remainingMs = Math.max(0, endsAtMs - this.scheduler.getMonotonicMs());
+    this.remainingSeconds = Math.ceil(remainingMs / SECOND_MS);
+    if (remainingMs > 0) this.timer.start(remainingMs % SECOND_MS || SECOND_MS, () => this.updateCountdown(endsAtMs));
+  }
+}

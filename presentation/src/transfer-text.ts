@@ -1,8 +1,9 @@
 import type { DeviceKind } from '@pc-mouse-control/protocol/messages/fields';
+import type { TransferBatch } from '@pc-mouse-control/protocol/transfer/batch-tracker';
 import { isTransferActive } from '@pc-mouse-control/protocol/transfer/transfer';
 import type { TransferFailureReason, TransferRow } from '@pc-mouse-control/protocol/transfer/transfer';
+import { formatBytes, formatCount, formatDuration, formatSpeed } from './formatters';
 
-const BYTE_UNITS = ['B', 'KB', 'MB', 'GB', 'TB'];
 const SEPARATOR = ' · ';
 /** The extension and the end of the stem, which often holds a number or a date. */
 const NAME_TAIL_LENGTH = 10;
@@ -21,28 +22,6 @@ export interface TransferTotals {
   bytesPerSecond: number;
 }
 
-export function formatInteger(value: number): string {
-  return value.toLocaleString('en-US');
-}
-
-export function formatItemCount(count: number, singularNoun: string): string {
-  return `${formatInteger(count)} ${singularNoun}${count === 1 ? '' : 's'}`;
-}
-
-export function formatByteCount(byteCount: number): string {
-  let value = byteCount;
-  let unitIndex = 0;
-  for (; value >= 999.5 && unitIndex < BYTE_UNITS.length - 1; unitIndex++) value /= 1024;
-  return `${value.toFixed(unitIndex > 0 && value < 9.95 ? 1 : 0)} ${BYTE_UNITS[unitIndex]}`;
-}
-
-export function formatTimeLeft(durationSeconds: number): string {
-  const seconds = Math.max(1, Math.ceil(durationSeconds));
-  if (seconds < 60) return `${seconds} s left`;
-  const minutes = Math.round(seconds / 60);
-  return minutes < 60 ? `${minutes} min left` : `${Math.floor(minutes / 60)} h ${minutes % 60} min left`;
-}
-
 /** Returns a value from 0 to 1. */
 export function getProgressFraction({ bytesDone, sizeBytes }: Pick<TransferRow, 'bytesDone' | 'sizeBytes'>): number {
   return sizeBytes === 0 ? 0 : Math.min(1, bytesDone / sizeBytes);
@@ -51,10 +30,10 @@ export function getProgressFraction({ bytesDone, sizeBytes }: Pick<TransferRow, 
 /** For example "12 MB of 1.2 GB · 24 MB/s · 50 s left". */
 export function formatProgress(progress: Pick<TransferRow, 'bytesDone' | 'sizeBytes' | 'bytesPerSecond'>): string {
   const { bytesDone, sizeBytes, bytesPerSecond } = progress;
-  const amount = `${formatByteCount(bytesDone)} of ${formatByteCount(sizeBytes)}`;
+  const amount = `${formatBytes(bytesDone)} of ${formatBytes(sizeBytes)}`;
   if (!bytesPerSecond) return amount;
-  const timeLeft = formatTimeLeft((sizeBytes - bytesDone) / bytesPerSecond);
-  return [amount, `${formatByteCount(bytesPerSecond)}/s`, timeLeft].join(SEPARATOR);
+  const timeLeft = `${formatDuration(((sizeBytes - bytesDone) / bytesPerSecond) * 1000)} left`;
+  return [amount, formatSpeed(bytesPerSecond), timeLeft].join(SEPARATOR);
 }
 
 /** Sums the queued and running rows. */
@@ -122,7 +101,7 @@ export function getTransferErrorText(row: TransferRow, context: TransferContext)
 export function getTransferStatusText(row: TransferRow, context: TransferContext): string {
   const { peerName, isPeerConnected } = context;
   const isSend = row.direction === 'send';
-  const size = row.kind === 'text' ? formatItemCount(row.sizeBytes, 'character') : formatByteCount(row.sizeBytes);
+  const size = row.kind === 'text' ? formatCount(row.sizeBytes, 'character') : formatBytes(row.sizeBytes);
   switch (row.state) {
     case 'queued':
       return [
@@ -140,4 +119,17 @@ export function getTransferStatusText(row: TransferRow, context: TransferContext
         SEPARATOR,
       );
   }
+}
+
+/** For example "Received a.pdf from Office-PC", or "Sent 12 items to Office-PC, 1 item failed". */
+export function getBatchText(batch: TransferBatch, peerName: string): string {
+  const { sentCount, receivedCount, failedCount, lastTransfer } = batch;
+  const doneCount = sentCount + receivedCount;
+  const isSingle = doneCount + failedCount === 1;
+  const singleName = lastTransfer.kind === 'text' ? 'text' : lastTransfer.name;
+  if (doneCount === 0) return `Couldn’t transfer ${isSingle ? singleName : formatCount(failedCount, 'item')}`;
+  const subject = isSingle ? singleName : formatCount(doneCount, 'item');
+  const failures = failedCount > 0 ? `, ${formatCount(failedCount, 'item')} failed` : '';
+  if (sentCount === 0) return `Received ${subject} from ${peerName}${failures}`;
+  return receivedCount === 0 ? `Sent ${subject} to ${peerName}${failures}` : `Transferred ${subject}${failures}`;
 }

@@ -141,9 +141,9 @@ export class TransferEngine {
     for (const { id } of this.history.listTransfers()) this.cancelTransfer(id);
   }
 
-  /** Retries the failed transfers. What a user cancelled is repeated only one by one. */
-  retryFailedTransfers(): void {
-    for (const { id, state } of this.history.listTransfers()) if (state === 'failed') this.retryTransfer(id);
+  /** Retries every failed or cancelled transfer. */
+  retryAllTransfers(): void {
+    for (const { id } of this.history.listTransfers()) this.retryTransfer(id);
   }
 
   /** Cancels the matching transfers, and deletes their rows and partial files. Received files stay. */

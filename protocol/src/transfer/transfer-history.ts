@@ -20,8 +20,8 @@ export interface TransferHistoryEvents {
   /** `previous` is `undefined` for a new or loaded transfer. */
   change(transfer: Transfer, previous: Transfer | undefined): void;
   remove(transfer: Transfer): void;
-  /** The changes stay in memory, and are saved with the next one. */
-  saveFailure(error: unknown): void;
+  /** Emitted once until a save succeeds. The changes stay in memory, and are saved with the next one. */
+  saveFailure(): void;
 }
 
 type NewTransfer = Pick<Transfer, 'peerId' | 'direction' | 'kind' | 'name' | 'sizeBytes' | 'state'> & Partial<Transfer>;
@@ -38,6 +38,7 @@ export class TransferHistory {
   private unsavedIds = new Set<string>();
   private lastSave = Promise.resolve();
   private isSaveScheduled = false;
+  private hasSaveFailed = false;
 
   constructor(private readonly dependencies: TransferHistoryDependencies) {}
 
@@ -146,9 +147,11 @@ export class TransferHistory {
         ids.flatMap((id) => this.transfersById.get(id) ?? []),
         ids.filter((id) => !this.transfersById.has(id)),
       );
-    } catch (error) {
+      this.hasSaveFailed = false;
+    } catch {
       this.unsavedIds = new Set([...ids, ...this.unsavedIds]);
-      this.events.emit('saveFailure', error);
+      if (!this.hasSaveFailed) this.events.emit('saveFailure');
+      this.hasSaveFailed = true;
     }
   }
 }

@@ -18,7 +18,7 @@ export class StorageError extends Error {}
  * from the default and changes in memory only, until `moveAside`.
  */
 export class StoredFile<Value> {
-  readonly events = createNanoEvents<{ change(): void }>();
+  readonly events = createNanoEvents<{ change(): void; saveFailure(): void }>();
   problem: StoredFileProblem | null = null;
   value: Value;
 
@@ -46,6 +46,18 @@ export class StoredFile<Value> {
     }
     this.value = value;
     this.events.emit('change');
+  }
+
+  /** For changes that no user waits for: `value` applies even when the file cannot be written. */
+  saveValueOrKeepInMemory(value: Value): void {
+    try {
+      this.saveValue(value);
+    } catch (error) {
+      if (!(error instanceof StorageError)) throw error;
+      this.value = value;
+      this.events.emit('saveFailure');
+      this.events.emit('change');
+    }
   }
 
   /** Keeps a file with a problem under another name, and saves `value` from now on. */

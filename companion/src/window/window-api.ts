@@ -5,25 +5,25 @@
 import { EDGES, type Edge, type Size } from '@pc-mouse-control/protocol/geometry';
 import type { ConnectionState } from '@pc-mouse-control/protocol/connection/client-session';
 import type { PairingCodeState } from '@pc-mouse-control/protocol/handshake/pairing-code-issuer';
-import { countField, idField, textField, type DeviceKind } from '@pc-mouse-control/protocol/messages/fields';
+import { idField, type DeviceKind } from '@pc-mouse-control/protocol/messages/fields';
 import type { ControlUnavailableReason } from '@pc-mouse-control/protocol/messages/input';
 import type { AddressProblem } from '@pc-mouse-control/protocol/address';
+import type { TransferRow } from '@pc-mouse-control/protocol/transfer/transfer';
 import * as z from 'zod/mini';
 import type { HostProblem, JoinProblem } from '../features/diagnostics/diagnosis';
+import type { PointerOwner } from '../features/input/sharing-state';
 import { placementSchema, type Placement, type Zone } from '../features/layout/layout';
 import type { Notice } from '../features/notices/notice';
+import type { PendingReplacement } from '../features/pairing/replacement-prompt';
 import { settingsSchema, type Settings } from '../features/settings/settings';
 import type { Monitor } from '../platform/desktop';
 
-/** A WebSocket. The companion sends a `WindowState` at once and after each change; the window may send a `TransferRange`. */
+/** A WebSocket that carries `WindowEvent`s as JSON, starting with `state` and all `transferRows`. */
 export const STATE_PATH = 'api/state';
 /** POST a `WindowCommand` as JSON; the response is a `CommandResult`. */
 export const COMMAND_PATH = 'api/command';
-/** POST one file's bytes to `getUploadPath(...)`; the response is a `CommandResult`. A directory is one request a file. */
-export const UPLOAD_PATH = 'api/upload';
-
-export const MAX_TRANSFER_ROWS = 200;
-export const DEFAULT_TRANSFER_RANGE: TransferRange = { startIndex: 0, rowCount: 50 };
+/** POST the whole file to this path plus its key, after an `uploadRequest` for that key. */
+export const UPLOAD_PATH_PREFIX = 'api/uploads/';
 
 export interface WindowDevice {
   deviceId: string;
@@ -60,13 +60,6 @@ export interface WindowJoinedPc extends WindowDiscoveredPc {
   roundTripMs: number | null;
 }
 
-export type PointerOwner =
-  | { kind: 'local' }
-  /** This PC's pointer is on a device. */
-  | { kind: 'device'; deviceId: string }
-  /** A joined PC's pointer is on this PC. */
-  | { kind: 'joinedPc'; hostId: string };
-
 export interface WindowDiagnostics {
   /** In the order in which to fix them. */
   problems: HostProblem[];
@@ -81,16 +74,20 @@ export interface WindowFileProblem {
   problem: 'damaged' | 'newerVersion' | 'unreadable';
 }
 
-export interface WindowTransfers {
-  /** Where files and text can be sent. */
-  destinations: { peerId: string; name: string; kind: DeviceKind; isConnected: boolean }[];
+export interface TransferPeer {
+  peerId: string;
+  name: string;
+  kind: DeviceKind;
+  isConnected: boolean;
+  /** `false` for the second pairing with a PC that is paired both ways, which only names rows. */
+  isDestination: boolean;
 }
 
 export interface WindowState {
   pc: { name: string; hosts: string[]; port: number };
   pairing: PairingCodeState;
   /** A device that proved the code and claims the id of a paired one. */
-  pendingReplacement: { deviceId: string; oldName: string; newName: string; expiresAtEpochMs: number } | null;
+  pendingReplacement: PendingReplacement | null;
   devices: WindowDevice[];
   /** One zone for each placed device. A connected device also takes the share of offline ones on its segment. */
   layout: { monitors: Monitor[]; zones: Zone[] };
@@ -113,17 +110,16 @@ export interface WindowState {
   fileProblems: WindowFileProblem[];
   pendingApproval: { approvalId: string; deviceId: string; deviceName: string; expiresAtEpochMs: number } | null;
   activeShare: { deviceId: string; deviceName: string; startedAtEpochMs: number } | null;
-  transfers: WindowTransfers;
+  transferPeers: TransferPeer[];
 }
 
-/** The transfer rows that this window shows. */
-export const transferRangeSchema = z.object({
-  startIndex: countField,
-  rowCount: countField.check(z.lte(MAX_TRANSFER_ROWS)),
-});
+export type WindowEvent =
+  | { type: 'state'; state: WindowState }
+  /** Replace rows by `id`, and append new ones. The first such event of a connection holds every row, oldest first. */
+  | { type: 'transferRows'; updatedRows: TransferRow[]; removedIds: string[] }
+  | { type: 'uploadRequest'; uploadKey: string };
 
 const edgeField = z.enum(EDGES);
-const peerIdField = z.string().check(z.maxLength(256));
 
 export const windowCommandSchema = z.discriminatedUnion('type', [
   // "Add device" and "New code".
@@ -148,11 +144,11 @@ export const windowCommandSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('resetFile'), filePath: z.string() }),
   z.object({ type: z.literal('answerApproval'), approvalId: idField, isApproved: z.boolean() }),
   z.object({ type: z.literal('stopSharing') }),
-  z.object({ type: z.literal('sendText'), peerId: peerIdField, text: textField }),
+  // Does nothing: a second start uses it to find the running companion.
+  z.object({ type: z.literal('ping') }),
   z.object({ type: z.literal('quit') }),
 ]);
 
-export type TransferRange = z.infer<typeof transferRangeSchema>;
 export type WindowCommand = z.infer<typeof windowCommandSchema>;
 
 export type JoinFailureReason =
@@ -181,23 +177,11 @@ export type CommandFailureReason =
 export interface CommandFailure {
   isSuccess: false;
   reason: CommandFailureReason;
+  /** The error's own text, with `saveFailed` and `unexpectedError`. */
+  message?: string;
   /** With `badCode`. */
   attemptsLeft?: number;
   retryAfterMs?: number;
 }
 
 export type CommandResult = { isSuccess: true } | CommandFailure;
-
-export const uploadParametersSchema = z.object({
-  peerId: peerIdField,
-  name: z.string().check(z.minLength(1)),
-  sizeBytes: z.pipe(z.coerce.number(), countField),
-  modifiedAtEpochMs: z.coerce.number(),
-});
-
-export type UploadParameters = z.infer<typeof uploadParametersSchema>;
-
-export function getUploadPath(parameters: UploadParameters): string {
-  const entries = Object.entries(parameters).map(([name, value]): [string, string] => [name, String(value)]);
-  return `${UPLOAD_PATH}?${new URLSearchParams(entries)}`;
-}

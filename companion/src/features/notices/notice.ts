@@ -8,6 +8,8 @@ export type NoticeReason =
   | 'controlUnavailable'
   | 'disconnected'
   | 'clipboardTooLarge'
+  | 'copyFailed'
+  | 'saveFailed'
   | 'paused'
   | 'resumed';
 
@@ -33,6 +35,8 @@ export function getNoticeText(reason: NoticeReason, peerName: string): string {
     busy: `${peerName} is paused or busy with another PC`,
     controlUnavailable: `${peerName} cannot be controlled right now`,
     clipboardTooLarge: 'The copied text is too long to paste on another device. Send it as a file',
+    copyFailed: 'The text could not be copied, because another app is using the clipboard',
+    saveFailed: 'A change could not be saved. Check that this PC has free disk space',
     paused: 'Sharing is paused. Press Ctrl+Alt+P to resume',
     resumed: 'Sharing is on',
   };

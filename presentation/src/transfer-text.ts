@@ -51,7 +51,13 @@ export function computeTotals(rows: readonly TransferRow[]): TransferTotals {
 /** Splits `name` so that a layout can shorten `head` and keep the extension visible. */
 export function splitFileName(name: string): { head: string; tail: string } {
   const characters = [...name];
-  return { head: characters.slice(0, -NAME_TAIL_LENGTH).join(''), tail: characters.slice(-NAME_TAIL_LENGTH).join('') };
+  if (characters.length <= 2 * NAME_TAIL_LENGTH) return { head: name, tail: '' };
+  let splitIndex = characters.length - NAME_TAIL_LENGTH;
+  // A layout drops a space at the end of `head` or the start of `tail`.
+  while (splitIndex < characters.length && `${characters[splitIndex - 1]}${characters[splitIndex]}`.includes(' ')) {
+    splitIndex += 1;
+  }
+  return { head: characters.slice(0, splitIndex).join(''), tail: characters.slice(splitIndex).join('') };
 }
 
 function getFailureText(reason: TransferFailureReason, isSend: boolean, context: TransferContext): string {

@@ -1,0 +1,25 @@
+import { requireNativeView } from 'expo';
+import { AndroidHaptics, performAndroidHapticsAsync } from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import type { ViewProps } from 'react-native';
+import type { UiPlatform } from '../ui-platform';
+import { getNativeModule } from './get-native-module';
+
+const KEEP_AWAKE_TAG = 'remoteView';
+
+/** These follow the user's touch feedback setting, and need no VIBRATE permission. */
+const HAPTICS = {
+  selection: AndroidHaptics.Clock_Tick,
+  success: AndroidHaptics.Confirm,
+  error: AndroidHaptics.Reject,
+};
+
+export const androidUiPlatform: UiPlatform = {
+  VideoView: requireNativeView<ViewProps>('AndroidVideo'),
+  performHaptic: (kind) => void performAndroidHapticsAsync(HAPTICS[kind]),
+  setKeepAwake(isAwake) {
+    // Both reject once the Activity is gone, and its window's flag with it.
+    (isAwake ? activateKeepAwakeAsync : deactivateKeepAwake)(KEEP_AWAKE_TAG).catch(() => undefined);
+  },
+  setImmersiveMode: (isImmersive) => getNativeModule('AndroidDisplay').setImmersiveMode(isImmersive),
+};

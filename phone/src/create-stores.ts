@@ -1,7 +1,7 @@
 import { ClientSession } from '@pc-mouse-control/protocol/connection/client-session';
 import { Disposables } from './disposables';
 import { ControlStore } from './features/control/control-store';
-import { DevicesStore } from './features/devices/devices-store';
+import { DevicesStore, getDisplayName } from './features/devices/devices-store';
 import { DiscoveryStore } from './features/devices/discovery-store';
 import { DiagnosticsStore } from './features/diagnostics/diagnostics-store';
 import { NoticeStore } from './features/notices/notice-store';
@@ -14,6 +14,7 @@ import { SessionStore } from './features/session/session-store';
 import { SettingsStore } from './features/settings/settings-store';
 import { NetworkStore } from './features/setup/network-store';
 import { SetupStore } from './features/setup/setup-store';
+import { TransferStore } from './features/transfer/transfer-store';
 import type { PhonePlatform } from './platform/phone-platform';
 import { PairedPcRepository } from './storage/paired-pc-repository';
 import { SettingsRepository } from './storage/settings-repository';
@@ -32,6 +33,7 @@ export interface Stores {
   layout: LayoutStore;
   control: ControlStore;
   diagnostics: DiagnosticsStore;
+  transfers: TransferStore;
   remoteView: RemoteViewStore;
   /** Resolves when the first load has ended, with `storage.loadState` either `ready` or `failed`. */
   ready: Promise<void>;
@@ -66,11 +68,28 @@ export function createStores(platform: PhonePlatform): Stores {
   const pairing = new PairingStore(dependencies);
   manageBackgroundExecution(dependencies);
 
+  const transfers = new TransferStore({
+    platform,
+    clientSession,
+    notices,
+    getSessionPcId: () => session.pcId,
+    getPcName(pcId) {
+      const pc = devices.getPc(pcId);
+      return pc && getDisplayName(pc);
+    },
+    getReceiveDirectoryUri: () => settings.values.receiveDirectoryUri,
+    saveReceiveDirectoryUri: (receiveDirectoryUri) => settings.updateSettings({ receiveDirectoryUri }),
+  });
+  devices.events.on('pcRemove', (pcId) => {
+    transfers.removePcTransfers(pcId).catch(() => notices.showCode('deleteFailed'));
+  });
+
   const storage = new StorageStore({
     database,
     async loadStores() {
       await settings.load();
       await devices.load();
+      await transfers.load();
       new AutoConnector(dependencies).start();
     },
   });
@@ -81,6 +100,7 @@ export function createStores(platform: PhonePlatform): Stores {
     session.endSession();
     try {
       await devices.deleteAllPcs();
+      await transfers.deleteAllData();
       await settings.deleteSettings();
       // Deleted rows stay readable in the file's free pages until it is rebuilt.
       await database.execute('VACUUM');
@@ -95,6 +115,7 @@ export function createStores(platform: PhonePlatform): Stores {
     await ready;
     remoteView.dispose();
     disposables.dispose();
+    await transfers.dispose();
   }
 
   return {
@@ -110,6 +131,7 @@ export function createStores(platform: PhonePlatform): Stores {
     layout,
     control,
     diagnostics: new DiagnosticsStore(dependencies),
+    transfers,
     remoteView,
     ready,
     deleteAllData,

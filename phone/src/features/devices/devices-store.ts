@@ -2,6 +2,7 @@ import { clampNumber } from '@pc-mouse-control/protocol/geometry';
 import type { Credentials } from '@pc-mouse-control/protocol/handshake/credentials';
 import { sanitizeDeviceName } from '@pc-mouse-control/protocol/messages/fields';
 import { makeObservable, observableRef, runInAction } from 'mobx';
+import { createNanoEvents } from 'nanoevents';
 import { MAX_CURSOR_SPEED, MIN_CURSOR_SPEED } from '../../storage/paired-pc-repository';
 import type { PairedPc, PairedPcChanges, PairedPcRepository } from '../../storage/paired-pc-repository';
 import type { NoticeStore } from '../notices/notice-store';
@@ -12,6 +13,8 @@ export function getDisplayName(pc: PairedPc): string {
 
 /** The paired PCs, oldest first. Each record is immutable. */
 export class DevicesStore {
+  /** `pcRemove` follows Forget and a replacement. */
+  readonly events = createNanoEvents<{ pcRemove(pcId: string): void }>();
   pairedPcs: readonly PairedPc[] = [];
 
   constructor(private readonly dependencies: { repository: PairedPcRepository; notices: NoticeStore }) {
@@ -39,6 +42,7 @@ export class DevicesStore {
     const replacedPcId = this.getPcByHostId(newPc.hostId)?.id ?? null;
     await this.dependencies.repository.insertPc(newPc, credentials, replacedPcId);
     this.setPcs([...this.pairedPcs.filter((pc) => pc.id !== replacedPcId), newPc]);
+    if (replacedPcId !== null) this.events.emit('pcRemove', replacedPcId);
   }
 
   /** Takes effect at once; a failed save shows a notice. */
@@ -62,6 +66,7 @@ export class DevicesStore {
     try {
       await this.dependencies.repository.deletePc(pcId);
       this.setPcs(this.pairedPcs.filter((pc) => pc.id !== pcId));
+      this.events.emit('pcRemove', pcId);
     } catch {
       this.dependencies.notices.showCode('deleteFailed');
     }

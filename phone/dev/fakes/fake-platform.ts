@@ -1,12 +1,13 @@
 import { DEFAULT_DISCOVERY_PORT } from '@pc-mouse-control/protocol/limits';
 import type { Scheduler } from '@pc-mouse-control/protocol/scheduler';
+import { FakeFileSystem } from '@pc-mouse-control/protocol/testing/fake-file-system';
 import type { SocketConnector } from '@pc-mouse-control/protocol/transport';
 import type { DisplayMetrics } from '../../src/platform/device';
 import type { PermissionName } from '../../src/platform/permissions';
 import type { PhonePlatform } from '../../src/platform/phone-platform';
 import { FakeAccessibilityService } from './fake-accessibility';
 import { DEFAULT_DISPLAY_METRICS, FakeDevice } from './fake-device';
-import { FakeFileAccess, FakeFileSystem, FakeShareInbox } from './fake-files';
+import { FakeFileAccess, FakeShareInbox } from './fake-files';
 import { FakeAudioPlayer, FakeVideoDecoder } from './fake-media';
 import { FakeDatagramNetwork, FakeNetworkMonitor, unreachableConnector } from './fake-network';
 import { FakeDatabase, FakeSecretStore } from './fake-storage';

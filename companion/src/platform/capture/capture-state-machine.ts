@@ -23,7 +23,10 @@ export interface KeyEvent {
   isDown: boolean;
   /** The key's role in the current layout. AltGr is neither a modifier nor reported: its effect is in the text. */
   modifier: Modifier | 'altGraph' | null;
-  /** Returns the text that this press produces, or `''`. Called once for each reported press of a non-modifier. */
+  /**
+   * Returns the text that this press produces, or `''`, ignoring Ctrl, Alt and Meta so that a shortcut carries its
+   * letter. Called once for each reported press of a non-modifier.
+   */
   resolveText(): string;
 }
 
@@ -157,10 +160,8 @@ export class CaptureStateMachine {
   private reportKey(event: KeyEvent): void {
     if (event.modifier === 'altGraph') return;
     const mods = this.getModifiers();
-    const text = event.isDown && event.modifier === null ? event.resolveText() : '';
-    const isShortcut = mods.some((modifier) => modifier !== 'shift');
-    const printableText = isShortcut ? '' : text.replace(/\p{Cc}/gu, '');
-    this.reportInput({ t: 'key', code: event.code, text: printableText, mods, down: event.isDown });
+    const text = event.isDown && event.modifier === null ? event.resolveText().replace(/\p{Cc}/gu, '') : '';
+    this.reportInput({ t: 'key', code: event.code, text, mods, down: event.isDown });
   }
 
   private reportInput(message: InputMessage): void {

@@ -103,8 +103,9 @@ export class WorkerInputCapture implements InputCapture {
         if (report.captureId === this.activeCaptureId) this.events.emit('input', report.message);
         return;
       case 'localMotion':
-        if (this.activeCaptureId === null) this.events.emit('localMotion', report.motion);
-        return;
+        if (this.activeCaptureId === null) return this.events.emit('localMotion', report.motion);
+        // The mouse moved before the worker had read the start command. That move belongs to the device.
+        return this.events.emit('input', { t: 'move', dx: report.motion.delta.x, dy: report.motion.delta.y });
       case 'captureEnd':
         if (report.captureId === this.activeCaptureId) this.endCapture(report.reason);
         return;

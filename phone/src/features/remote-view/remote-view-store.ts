@@ -38,6 +38,8 @@ export class RemoteViewStore {
   isStatisticsVisible = false;
   stats: ViewStatistics | null = null;
   status: MessageOfType<'viewStatus'> | null = null;
+  /** The modes whose gesture guide the user has seen since the app started. */
+  readonly introducedModes = new Set<ViewMode>();
 
   readonly viewport = new Viewport();
   readonly keyboard: RemoteKeyboard;
@@ -86,6 +88,13 @@ export class RemoteViewStore {
     return this.approval === 'approved';
   }
 
+  /** Why there is no live picture, or `null`. */
+  get problem(): 'starting' | 'restarting' | 'screenLocked' | null {
+    const videoState = this.status?.videoState ?? 'streaming';
+    if (videoState !== 'streaming') return videoState;
+    return this.viewport.videoSize === null ? 'starting' : null;
+  }
+
   requestControl(): void {
     const { clientSession, getRandomBytes } = this.dependencies;
     if (this.requestId !== undefined || clientSession.link === null) return;
@@ -109,6 +118,10 @@ export class RemoteViewStore {
     this.keyboard.reset();
     this.mode = mode;
     if (mode === 'cursor') this.pointer.sendPosition();
+  }
+
+  markModeIntroduced(): void {
+    this.introducedModes.add(this.mode);
   }
 
   setQuality(quality: QualityChoice): void {

@@ -1,0 +1,46 @@
+import { RemoteKeyboard } from './remote-keyboard';
+
+let keyboard, keys;
+
+beforeEach(() => {
+  keys = [];
+  keyboard = new RemoteKeyboard(({ code, text, mods }) => keys.push([...mods, code || text].join('+')));
+});
+
+const appendText = (text) => keyboard.setFieldText(keyboard.fieldText + text);
+const replaceEnd = (length, text = '') => keyboard.setFieldText(keyboard.fieldText.slice(0, -length) + text);
+
+test('typed text is sent as text', () => {
+  appendText('Größe 🙂');
+  expect(keys).toEqual(['Größe 🙂']);
+});
+
+test('Backspace keeps working with nothing typed', () => {
+  for (let index = 0; index < 200; index++) replaceEnd(1);
+  expect(keys).toEqual(Array(200).fill('Backspace'));
+});
+
+test('a corrected word is deleted and typed again', () => {
+  appendText('teh');
+  replaceEnd(2, 'he');
+  expect(keys.slice(1)).toEqual(['Backspace', 'Backspace', 'he']);
+});
+
+test('a deleted emoji is one Backspace', () => {
+  appendText('👍🏽');
+  replaceEnd('👍🏽'.length);
+  expect(keys.slice(1)).toEqual(['Backspace']);
+});
+
+test('a latched modifier applies to the next key only', () => {
+  keyboard.toggleModifier('ctrl');
+  appendText('c');
+  appendText('c');
+  expect(keys).toEqual(['ctrl+c', 'c']);
+});
+
+test('Win twice presses that key alone', () => {
+  keyboard.toggleModifier('meta');
+  keyboard.toggleModifier('meta');
+  expect(keys).toEqual(['MetaLeft']);
+});

@@ -43,10 +43,12 @@ export class FakeFileSystem implements FileSystem {
     return { uri, name, sizeBytes: bytes.length, modifiedAtMs };
   }
 
-  /** Returns the content of each committed file in a directory, by name. */
-  readDirectory(directoryUri: string | null = null): Record<string, Uint8Array> {
+  /** Returns the SHA-256 of each committed file in a directory, by name. */
+  hashDirectory(directoryUri: string | null = null): Record<string, string> {
     const files = [...this.filesByUri.values()].filter((file) => file.directoryUri === (directoryUri ?? DOWNLOADS_URI));
-    return Object.fromEntries(files.flatMap(({ name, chunks }) => (name ? [[name, concatBytes(...chunks)]] : [])));
+    return Object.fromEntries(
+      files.flatMap(({ name, chunks }) => (name ? [[name, computeSha256(concatBytes(...chunks))]] : [])),
+    );
   }
 
   async getFileStatus(uri: string): Promise<FileStatus> {

@@ -39,6 +39,7 @@ export class ChunkPacer {
   private sentByteCount = 0;
   private acknowledgedByteCount: number | null = null;
   private isPacedByPeer = false;
+  private mode = UNPACED_MODE;
   private bytesPerMs = 0;
   private minRoundTripMs = Infinity;
   private notifyAcknowledgement: (() => void) | null = null;
@@ -65,8 +66,10 @@ export class ChunkPacer {
   /** Resolves when another chunk may be sent. Only the latest call resolves, and none once the link has closed. */
   async waitForCapacity(): Promise<void> {
     await this.channel.socket.waitForDrain(MAX_SOCKET_BUFFER_BYTES);
+    this.updateMode();
     while (this.getInFlightByteCount() >= this.getWindowBytes()) {
       await new Promise<void>((resolve) => (this.notifyAcknowledgement = resolve));
+      this.updateMode();
     }
   }
 
@@ -90,8 +93,19 @@ export class ChunkPacer {
     return this.acknowledgedByteCount === null ? 0 : this.sentByteCount - this.acknowledgedByteCount;
   }
 
+  /** Pacing starts from the smallest window, because only an empty queue shows the lowest round trip. */
+  private updateMode(): void {
+    const mode = this.isPacedByPeer || this.isPointerOnDevice() ? PACED_MODE : UNPACED_MODE;
+    if (mode === PACED_MODE && this.mode !== PACED_MODE) {
+      this.sentChunks.length = 0;
+      this.bytesPerMs = 0;
+      this.minRoundTripMs = Infinity;
+    }
+    this.mode = mode;
+  }
+
   private getWindowBytes(): number {
-    const { queueDelayMs, minWindowBytes } = this.isPacedByPeer || this.isPointerOnDevice() ? PACED_MODE : UNPACED_MODE;
+    const { queueDelayMs, minWindowBytes } = this.mode;
     if (this.bytesPerMs === 0) return minWindowBytes;
     return Math.min(Math.max(this.bytesPerMs * (this.minRoundTripMs + queueDelayMs), minWindowBytes), MAX_WINDOW_BYTES);
   }

@@ -8,6 +8,7 @@ import type { DatagramNetwork } from '@pc-mouse-control/protocol/transport';
 import { serveClipboard } from './features/clipboard/clipboard-server';
 import { ConnectedDevices } from './features/devices/connected-devices';
 import { PairedDevices } from './features/devices/paired-devices';
+import { getDevicePeerId, getJoinedPcPeerId } from './features/devices/peer-ids';
 import { HostDiagnostics } from './features/diagnostics/host-diagnostics';
 import { InputRouter } from './features/input/input-router';
 import { SharingState } from './features/input/sharing-state';
@@ -18,6 +19,7 @@ import type { EncoderProcess } from './features/remote-view/encoder-process';
 import { RemoteViewService } from './features/remote-view/remote-view-service';
 import type { Settings } from './features/settings/settings';
 import { SettingsStore } from './features/settings/settings-store';
+import { TransferService } from './features/transfer/transfer-service';
 import type { CompanionPlatform } from './platform/companion-platform';
 import { openCompanionData, type CompanionData } from './storage/companion-data';
 
@@ -48,15 +50,31 @@ export interface Services {
   joinedPcs: JoinedPcs;
   diagnostics: HostDiagnostics;
   remoteView: RemoteViewService;
+  transfers: TransferService;
+}
+
+function findPeerName({ devices, joinedPcs }: CompanionData, peerId: string): string | null {
+  const peer =
+    devices.value.find(({ deviceId }) => getDevicePeerId(deviceId) === peerId) ??
+    joinedPcs.value.find(({ hostId }) => getJoinedPcPeerId(hostId) === peerId);
+  return peer?.name ?? null;
 }
 
 function attachSession(services: Services, session: ServerSession): void {
-  const { platform, pairedDevices, connectedDevices, router, remoteView, notices } = services;
+  const { platform, pairedDevices, connectedDevices, router, remoteView, notices, transfers } = services;
   const getName = (): string => pairedDevices.getDevice(session.deviceId)?.name ?? 'The removed device';
   connectedDevices.attachSession(session);
   router.attachSession(session, getName);
   remoteView.attachSession(session, getName);
   serveClipboard(session, { ...platform, notices });
+  session.events.on('linkOpen', (link) => transfers.attachLink(getDevicePeerId(session.deviceId), link));
+}
+
+function connectTransfers({ transfers, pairedDevices, joinedPcs, sharingState }: Services): void {
+  joinedPcs.events.on('linkOpen', (hostId, link) => transfers.attachLink(getJoinedPcPeerId(hostId), link));
+  joinedPcs.events.on('pcLeft', (hostId) => void transfers.removePeer(getJoinedPcPeerId(hostId)));
+  pairedDevices.events.on('pairingRevoked', (deviceId) => void transfers.removePeer(getDevicePeerId(deviceId)));
+  sharingState.events.on('ownerChange', () => transfers.setPointerOnDevice(sharingState.pointerOwner.kind !== 'local'));
 }
 
 function connectServices(services: Services): void {
@@ -122,8 +140,14 @@ export async function createServices(dependencies: ServiceDependencies): Promise
     }),
     joinedPcs: new JoinedPcs({ ...common, file: data.joinedPcs, discovery, ownHostId: hostId }),
     diagnostics: new HostDiagnostics(common),
+    transfers: await TransferService.open({
+      ...common,
+      getReceiveDirectory: () => settingsStore.receiveDirectory.path,
+      getPeerName: (peerId) => findPeerName(data, peerId),
+    }),
   };
   connectServices(services);
+  connectTransfers(services);
   await settingsStore.loadAutostart();
   return services;
 }
@@ -136,4 +160,5 @@ export async function closeServices(services: Services): Promise<void> {
   services.diagnostics.setWatched(false);
   services.joinedPcs.close();
   services.server.closeSessions();
+  await services.transfers.close();
 }

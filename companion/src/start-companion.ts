@@ -101,7 +101,7 @@ export async function startCompanion(options: CompanionOptions): Promise<Running
   const windowServer = await startWindowServer({
     uiDirectory: path.join(bundleDirectory, 'ui'),
     runCommand,
-    acceptUpload: () => Promise.resolve(),
+    acceptUpload: (uploadKey, request) => services.transfers.acceptUpload(uploadKey, request),
     onConnection: (webSocket) => publisher.addWindow(webSocket),
   });
 

@@ -16,9 +16,10 @@ import { placementSchema, type Placement, type Zone } from '../features/layout/l
 import type { Notice } from '../features/notices/notice';
 import type { PendingReplacement } from '../features/pairing/replacement-prompt';
 import { settingsSchema, type Settings } from '../features/settings/settings';
+import { transferCommandSchemas } from '../features/transfer/transfer-commands';
 import type { Monitor } from '../platform/desktop';
 
-/** A WebSocket that carries `WindowEvent`s as JSON, starting with `state` and all `transferRows`. */
+/** A WebSocket that carries `WindowEvent`s as JSON, starting with all `transferRows` and the `state`. */
 export const STATE_PATH = 'api/state';
 /** POST a `WindowCommand` as JSON; the response is a `CommandResult`. */
 export const COMMAND_PATH = 'api/command';
@@ -147,6 +148,7 @@ export const windowCommandSchema = z.discriminatedUnion('type', [
   // Does nothing: a second start uses it to find the running companion.
   z.object({ type: z.literal('ping') }),
   z.object({ type: z.literal('quit') }),
+  ...transferCommandSchemas,
 ]);
 
 export type WindowCommand = z.infer<typeof windowCommandSchema>;
@@ -165,11 +167,13 @@ export type JoinFailureReason =
 export type CommandFailureReason =
   | JoinFailureReason
   | 'invalidCommand'
-  /** The device, PC, file or transfer no longer exists. */
+  /** The device, PC or file no longer exists. */
   | 'notFound'
   /** The receive directory is not an absolute path to a directory that can be written to. */
   | 'invalidDirectory'
   | 'saveFailed'
+  /** `message` says why, for users. */
+  | 'transferCommandFailed'
   /** This desktop lacks the capability. */
   | 'unsupported'
   | 'unexpectedError';
@@ -177,7 +181,7 @@ export type CommandFailureReason =
 export interface CommandFailure {
   isSuccess: false;
   reason: CommandFailureReason;
-  /** The error's own text, with `saveFailed` and `unexpectedError`. */
+  /** The error's own text, with `saveFailed`, `transferCommandFailed` and `unexpectedError`. */
   message?: string;
   /** With `badCode`. */
   attemptsLeft?: number;

@@ -4,6 +4,7 @@ import type { Scheduler } from '@pc-mouse-control/protocol/scheduler';
 import type { Services } from '../create-services';
 import { diagnoseConnectionFailure } from '../features/diagnostics/diagnosis';
 import { isWritableDirectory } from '../features/settings/settings-store';
+import { TransferCommandError } from '../features/transfer/transfer-service';
 import { StorageError } from '../storage/stored-file';
 import { windowCommandSchema } from './window-api';
 import type { CommandFailure, CommandFailureReason, CommandResult, WindowCommand } from './window-api';
@@ -113,7 +114,14 @@ async function applyCommand(context: CommandContext, command: WindowCommand): Pr
       return;
     case 'quit':
       return context.quit();
+    default:
+      return services.transfers.runCommand(command);
   }
+}
+
+function getErrorReason(error: unknown): CommandFailureReason {
+  if (error instanceof StorageError) return 'saveFailed';
+  return error instanceof TransferCommandError ? 'transferCommandFailed' : 'unexpectedError';
 }
 
 /** Validates `input` as a `WindowCommand` and runs it. Never rejects. */
@@ -123,7 +131,6 @@ export async function runWindowCommand(context: CommandContext, input: unknown):
   try {
     return (await applyCommand(context, command)) ?? { isSuccess: true };
   } catch (error) {
-    const reason = error instanceof StorageError ? 'saveFailed' : 'unexpectedError';
-    return { ...createFailure(reason), message: (error as Error).message };
+    return { ...createFailure(getErrorReason(error)), message: (error as Error).message };
   }
 }

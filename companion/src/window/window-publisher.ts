@@ -26,12 +26,25 @@ export class WindowPublisher {
       this.webSockets.delete(webSocket);
       if (this.webSockets.size === 0) this.stopObserving();
     });
+    this.sendEvent([webSocket], {
+      type: 'transferRows',
+      updatedRows: this.services.transfers.getRows(),
+      removedIds: [],
+    });
     this.sendState([webSocket]);
   }
 
   private startObserving(): void {
-    const { services, scheduler } = this;
-    this.subscriptions = [subscribeToChanges(services, scheduler, () => this.sendState(this.webSockets))];
+    const { services, scheduler, webSockets } = this;
+    this.subscriptions = [
+      subscribeToChanges(services, scheduler, () => this.sendState(webSockets)),
+      services.transfers.events.on('rowsChange', (change) =>
+        this.sendEvent(webSockets, { type: 'transferRows', ...change }),
+      ),
+      services.transfers.events.on('uploadRequest', (uploadKey) =>
+        this.sendEvent(webSockets, { type: 'uploadRequest', uploadKey }),
+      ),
+    ];
     services.diagnostics.setWatched(true);
     services.joinedPcs.setBrowsing(true);
   }

@@ -1,3 +1,4 @@
+import type { FakePlatformOptions } from '../fakes/fake-platform';
 import type { ScenarioPhone } from './scenario-phone';
 
 /** Finds controls by accessible name, and waits until they exist. A string must equal the whole name. */
@@ -13,8 +14,9 @@ export interface Scenario {
   name: string;
   /** The app otherwise starts on Devices, with onboarding done, the service on and no PC paired. */
   isFirstLaunch?: boolean;
+  platformOptions?: Omit<FakePlatformOptions, 'scheduler' | 'connector'>;
   /** Brings the mounted app to the state. */
-  run(phone: ScenarioPhone, user: ScenarioUser): Promise<void>;
+  run?(phone: ScenarioPhone, user: ScenarioUser): Promise<void>;
   /** Each must be part of a visible text afterwards. */
   expectedTexts: string[];
 }

@@ -3,8 +3,8 @@ import type { IllustrationName } from '@pc-mouse-control/presentation/vectors/il
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ButtonRow } from './button';
+import { Hero } from './hero';
 import { Illustration } from './illustration';
-import { Text } from './text';
 
 interface EmptyStateProps {
   illustration: IllustrationName;
@@ -18,21 +18,12 @@ interface EmptyStateProps {
 export function EmptyState({ illustration, title, message, children }: EmptyStateProps): ReactNode {
   return (
     <View style={styles.container}>
-      <Illustration name={illustration} width={264} />
-      <View style={styles.texts}>
-        <Text role="heading" variant="title" isCentered>
-          {title}
-        </Text>
-        <Text color="onSurfaceVariant" isCentered>
-          {message}
-        </Text>
-      </View>
+      <Hero picture={<Illustration name={illustration} width={264} />} title={title} message={message} />
       {children && <ButtonRow align="center">{children}</ButtonRow>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.xl, padding: SPACING.sm },
-  texts: { width: '100%', maxWidth: 320, gap: SPACING.sm },
+  container: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xl, padding: SPACING.sm },
 });

@@ -49,9 +49,9 @@ export function Screen({ title, subtitle, onBack, actions, footer, isList, child
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor }]}>
       <View style={[styles.fill, padding]}>
         {title !== undefined && (
-          <View style={[COLUMN_STYLE, styles.header, onBack && styles.headerWithBack]}>
+          <View style={[COLUMN_STYLE, styles.header, onBack ? styles.headerWithBack : styles.wrappingHeader]}>
             {onBack && <IconButton icon={mdiArrowLeft} label="Back" color="onSurface" onPress={onBack} />}
-            <View style={styles.fill}>
+            <View style={styles.titles}>
               <Text role="heading" variant={onBack ? 'title' : 'headline'} numberOfLines={2}>
                 {title}
               </Text>
@@ -80,6 +80,8 @@ export function Screen({ title, subtitle, onBack, actions, footer, isList, child
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { minHeight: 64, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, paddingVertical: SPACING.sm },
+  wrappingHeader: { flexWrap: 'wrap' },
+  titles: { flexGrow: 1, flexShrink: 1 },
   headerWithBack: { paddingHorizontal: SPACING.xs },
   content: { gap: SPACING.xl },
   footer: { gap: SPACING.xs, paddingVertical: SPACING.md },

@@ -1,0 +1,18 @@
+import { devicesScenarios } from './devices-scenarios';
+import { diagnosticsScenarios } from './diagnostics-scenarios';
+import { onboardingScenarios } from './onboarding-scenarios';
+import { pairingScenarios } from './pairing-scenarios';
+import type { Scenario } from './scenario';
+import { sessionScenarios } from './session-scenarios';
+import { settingsScenarios } from './settings-scenarios';
+import { setupScenarios } from './setup-scenarios';
+
+export const ALL_SCENARIOS: Scenario[] = [
+  ...onboardingScenarios,
+  ...devicesScenarios,
+  ...pairingScenarios,
+  ...setupScenarios,
+  ...sessionScenarios,
+  ...diagnosticsScenarios,
+  ...settingsScenarios,
+];

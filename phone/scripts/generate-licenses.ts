@@ -1,0 +1,69 @@
+import { execFileSync } from 'node:child_process';
+import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+const PHONE_DIRECTORY = path.join(__dirname, '..');
+const REPOSITORY_DIRECTORY = path.join(PHONE_DIRECTORY, '..');
+const OUTPUT_PATH = path.join(PHONE_DIRECTORY, 'src/features/settings/licenses.json');
+const PACKAGE_PATH_PATTERN = /^.*node_modules\/(@[^/]+\/)?[^/]+/;
+
+/** Its paths are inlined, so the source map does not name it. */
+const INLINED_PACKAGE_PATH = 'node_modules/@mdi/js';
+
+interface Library {
+  name: string;
+  license: string;
+  text: string;
+}
+
+/** Gradle dependencies, which no npm package describes. */
+const NATIVE_LIBRARIES: Library[] = [
+  ['AndroidX', 'The Android Open Source Project'],
+  ['Kotlin', 'JetBrains s.r.o. and Kotlin Programming Language contributors'],
+  ['OkHttp and Okio', 'Square, Inc.'],
+].map(([name, copyrightHolder]) => ({
+  name: name!,
+  license: 'Apache-2.0',
+  text: `Copyright ${copyrightHolder}\n\nLicensed under the Apache License, Version 2.0: https://www.apache.org/licenses/LICENSE-2.0`,
+}));
+
+/** Returns the directory of each npm package in the Android bundle, relative to the repository. */
+function listBundledPackagePaths(): string[] {
+  const exportDirectory = mkdtempSync(path.join(tmpdir(), 'android-bundle-'));
+  const exportArguments = ['--platform', 'android', '--no-bytecode', '--source-maps', '--output-dir', exportDirectory];
+  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'export', ...exportArguments], {
+    cwd: PHONE_DIRECTORY,
+    env: { ...process.env, EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' },
+    stdio: 'inherit',
+  });
+  const mapPath = readdirSync(exportDirectory, { recursive: true, encoding: 'utf8' }).find((name) =>
+    name.endsWith('.map'),
+  )!;
+  const { sources } = JSON.parse(readFileSync(path.join(exportDirectory, mapPath), 'utf8')) as { sources: string[] };
+  rmSync(exportDirectory, { recursive: true });
+  return [...new Set(sources.flatMap((source) => PACKAGE_PATH_PATTERN.exec(source)?.[0] ?? []))];
+}
+
+function readLibrary(packagePath: string): Library {
+  const directory = path.join(REPOSITORY_DIRECTORY, packagePath);
+  const { name, license } = JSON.parse(readFileSync(path.join(directory, 'package.json'), 'utf8')) as Library;
+  const fileName = readdirSync(directory).find((candidate) => /^licen[cs]e/i.test(candidate));
+  const text = fileName
+    ? readFileSync(path.join(directory, fileName), 'utf8')
+    : `Licensed under the ${license} licence.`;
+  // Joins hard-wrapped lines, so that paragraphs fit any screen width.
+  return {
+    name,
+    license,
+    text: text
+      .replace(/\r/g, '')
+      .trim()
+      .replace(/(?<=\S) *\n *(?=\S)/g, ' '),
+  };
+}
+
+const libraries = [...[...listBundledPackagePaths(), INLINED_PACKAGE_PATH].map(readLibrary), ...NATIVE_LIBRARIES];
+const uniqueLibraries = [...new Map(libraries.map((library) => [library.name, library])).values()];
+uniqueLibraries.sort((first, second) => first.name.localeCompare(second.name, 'en'));
+writeFileSync(OUTPUT_PATH, `${JSON.stringify(uniqueLibraries, null, 2)}\n`);

@@ -1,0 +1,74 @@
+import { ADDRESS_PROBLEM_TEXT } from '@pc-mouse-control/presentation/connection-text';
+import type { AddressProblem } from '@pc-mouse-control/protocol/address';
+import { DEFAULT_SESSION_PORT } from '@pc-mouse-control/protocol/limits';
+import { useState, type ReactNode } from 'react';
+import type { ScreenProps } from '../../navigation/routes';
+import { useStores, useUiPlatform } from '../../ui/app-context';
+import { Button } from '../../ui/button';
+import { CardGroup } from '../../ui/card';
+import { SwitchRow } from '../../ui/row';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { TextField } from '../../ui/text-field';
+
+export function AddByIpScreen({ navigation }: ScreenProps<'AddByIp'>): ReactNode {
+  const { pairing } = useStores();
+  const uiPlatform = useUiPlatform();
+  const [hostText, setHostText] = useState('');
+  const [portText, setPortText] = useState('');
+  const [isUnencrypted, setIsUnencrypted] = useState(false);
+  const [problem, setProblem] = useState<AddressProblem | null>(null);
+  const errorText = problem && ADDRESS_PROBLEM_TEXT[problem];
+  const isPortFieldInvalid = problem === 'invalidPort' && !hostText.includes(':');
+
+  const submitAddress = (): void => {
+    const newProblem = pairing.beginPairingByAddress(hostText, portText, isUnencrypted ? 1 : 2);
+    setProblem(newProblem);
+    if (newProblem === null) navigation.navigate('Pair');
+    else uiPlatform.performHaptic('error');
+  };
+
+  return (
+    <Screen title="Add by IP" onBack={navigation.goBack} footer={<Button label="Continue" onPress={submitAddress} />}>
+      <Text color="onSurfaceVariant">
+        The PC app shows its address below the pairing code. Use it when your PC doesn’t appear by itself.
+      </Text>
+      <TextField
+        label="IP address"
+        placeholder="192.168.1.20"
+        autoFocus
+        inputMode="decimal"
+        returnKeyType="go"
+        value={hostText}
+        error={isPortFieldInvalid ? null : errorText}
+        onChangeText={(text) => {
+          setHostText(text);
+          setProblem(null);
+        }}
+        onSubmitEditing={submitAddress}
+      />
+      <TextField
+        label="Port"
+        placeholder={String(DEFAULT_SESSION_PORT)}
+        helperText="Leave it empty unless the PC app shows a different one."
+        inputMode="numeric"
+        returnKeyType="go"
+        value={portText}
+        error={isPortFieldInvalid ? errorText : null}
+        onChangeText={(text) => {
+          setPortText(text);
+          setProblem(null);
+        }}
+        onSubmitEditing={submitAddress}
+      />
+      <CardGroup>
+        <SwitchRow
+          title="Unencrypted PC app"
+          description="Only for older PC apps that have no encryption."
+          isOn={isUnencrypted}
+          onChange={setIsUnencrypted}
+        />
+      </CardGroup>
+    </Screen>
+  );
+}

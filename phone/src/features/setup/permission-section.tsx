@@ -1,0 +1,52 @@
+import { mdiBatteryHeartVariant, mdiBellOutline, mdiCheckCircle } from '@mdi/js';
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { useStores } from '../../ui/app-context';
+import { Button, ButtonRow } from '../../ui/button';
+import { CardGroup } from '../../ui/card';
+import { Chip, ChipRow } from '../../ui/chip';
+import { Row } from '../../ui/row';
+import { Section } from '../../ui/section';
+
+const PERMISSIONS = [
+  {
+    name: 'notifications',
+    icon: mdiBellOutline,
+    title: 'Notifications',
+    reason: 'Show the connection and transfer progress while you use other apps.',
+  },
+  {
+    name: 'batteryExemption',
+    icon: mdiBatteryHeartVariant,
+    title: 'Background use',
+    reason: 'Stops Android’s battery saving from cutting the connection.',
+  },
+] as const;
+
+export const PermissionSection = observer(function PermissionSection(): ReactNode {
+  const { setup } = useStores();
+  return (
+    <Section title="Stay connected">
+      <CardGroup>
+        {PERMISSIONS.map(({ name, icon, title, reason }) => (
+          <Row key={name} icon={icon} title={title} description={reason}>
+            {setup.isGranted[name] ? (
+              <ChipRow>
+                <Chip tone="success" icon={mdiCheckCircle} label="Allowed" />
+              </ChipRow>
+            ) : (
+              <ButtonRow>
+                <Button
+                  variant="tonal"
+                  label="Allow"
+                  accessibilityLabel={`Allow ${title.toLowerCase()}`}
+                  onPress={() => void setup.requestPermission(name)}
+                />
+              </ButtonRow>
+            )}
+          </Row>
+        ))}
+      </CardGroup>
+    </Section>
+  );
+});

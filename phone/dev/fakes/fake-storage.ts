@@ -1,8 +1,8 @@
 import type { Database } from 'sql.js';
-import initSqlJs from 'sql.js/dist/sql-asm.js';
+import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 import type { SecretStore, SqlDatabase, SqlStatement, SqlValue } from '../../src/platform/storage';
 
-/** Real SQLite in memory. The asm.js build needs no file or URL, so it loads alike in Node, Jest and the browser. */
+/** Real SQLite in memory. The inline build needs no file or URL, so it loads alike in Node, Jest and the browser. */
 export class FakeDatabase implements SqlDatabase {
   /** While set, every call rejects with it. */
   failure: Error | null = null;

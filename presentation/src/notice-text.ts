@@ -23,6 +23,7 @@ export const NOTICES = {
   phoneLocked: { tone: 'info', text: 'Unlock your phone to use your PC mouse here' },
   networkLost: { tone: 'error', text: 'Not on the same network' },
   connectionLost: { tone: 'error', text: 'Lost the connection to your PC' },
+  deviceRemoved: { tone: 'error', text: 'Your PC removed this phone. Pair again to connect.' },
   saveFailed: { tone: 'error', text: 'Could not save that change. Free up some space and try again.' },
   deleteFailed: { tone: 'error', text: 'Could not delete everything. Try again.' },
 } as const satisfies Record<string, Notice>;

@@ -34,6 +34,8 @@ export interface FakePc {
   /** Sends without validation. Version 1 has one connection for both channels. */
   send(message: WireMessage, channel?: 'session' | 'file'): void;
   sendBinary(bytes: Uint8Array, channel?: 'session' | 'file'): void;
+  /** Resolves at the pong, when the phone has received every earlier message of the session channel. */
+  pingPhone(): Promise<void>;
   /** Closes every socket, and keeps the pairings and the port for `start`. */
   stop(): Promise<void>;
   start(): Promise<void>;

@@ -30,6 +30,7 @@ export class Version1Pc implements FakePc {
   private code: string | null = null;
   private attemptsLeft = MAX_ATTEMPTS;
   private readonly secretsByDeviceId = new Map<unknown, string>();
+  private readonly pongResolvers: (() => void)[] = [];
   private sockets: { server: WebSocketServer; discovery: dgram.Socket } | null = null;
   private phone: WebSocket | null = null;
 
@@ -54,6 +55,11 @@ export class Version1Pc implements FakePc {
 
   sendBinary(bytes: Uint8Array): void {
     this.getPhone().send(bytes);
+  }
+
+  pingPhone(): Promise<void> {
+    this.send({ t: 'ping' });
+    return new Promise((resolve) => this.pongResolvers.push(resolve));
   }
 
   async start(): Promise<void> {
@@ -123,7 +129,9 @@ export class Version1Pc implements FakePc {
     const message = JSON.parse(data.toString()) as WireMessage;
     if (message.t === 'ping') {
       this.send({ t: 'pong', id: message.id });
-    } else if (message.t !== 'pong') {
+    } else if (message.t === 'pong') {
+      this.pongResolvers.shift()?.();
+    } else {
       this.receivedMessages.push(message);
       this.options.onMessage?.(message);
     }

@@ -23,6 +23,8 @@ export class Version2Pc implements FakePc {
   link: PeerLink | null = null;
   private readonly codeIssuer: PairingCodeIssuer;
   private readonly server: ProtocolServer;
+  /** Negative, to differ from the IDs of the session's own pings. */
+  private nextPingId = -1;
   private listener: DeviceListener | null = null;
   private stopResponder: (() => void) | null = null;
 
@@ -62,6 +64,19 @@ export class Version2Pc implements FakePc {
 
   sendBinary(bytes: Uint8Array, channel: 'session' | 'file' = 'session'): void {
     this.getChannel(channel).socket.sendBinary(bytes);
+  }
+
+  pingPhone(): Promise<void> {
+    const channel = this.getChannel('session');
+    const id = this.nextPingId--;
+    return new Promise((resolve) => {
+      const unsubscribe = channel.events.on('message', (message) => {
+        if (message.t !== 'pong' || message.id !== id) return;
+        unsubscribe();
+        resolve();
+      });
+      channel.send({ t: 'ping', id });
+    });
   }
 
   async start(): Promise<void> {

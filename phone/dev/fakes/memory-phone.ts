@@ -1,3 +1,4 @@
+import type { PeerLink } from '@pc-mouse-control/protocol/connection/peer-link';
 import type { ServerSession } from '@pc-mouse-control/protocol/connection/server-session';
 import type { Message, MessageOfType } from '@pc-mouse-control/protocol/messages/message';
 import { FakeScheduler } from '@pc-mouse-control/protocol/testing/fake-scheduler';
@@ -20,6 +21,7 @@ export class MemoryPhone {
   stores: Stores;
   /** The PC's end of the latest session. */
   pcSession: ServerSession | null = null;
+  pcLink: PeerLink | null = null;
   /** What the PC has received on its session channels. */
   readonly receivedMessages: Message[] = [];
   /** The text of each in-app toast. */
@@ -30,6 +32,7 @@ export class MemoryPhone {
     this.stores = this.startStores();
     this.pc.server.events.on('sessionOpen', (session) => {
       this.pcSession = session;
+      session.events.on('linkOpen', (link) => (this.pcLink = link));
       session.events.on('message', (message) => this.receivedMessages.push(message));
     });
   }

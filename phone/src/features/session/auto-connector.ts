@@ -30,7 +30,7 @@ export class AutoConnector {
 
   /** Call once, after the stores have loaded. */
   start(): void {
-    const { session, devices, discovery, settings, network, disposables } = this.dependencies;
+    const { session, devices, discovery, settings, network, setup, disposables } = this.dependencies;
     disposables.add(
       discovery.client.events.on('hello', (pc) => this.handleHello(pc)),
       reaction(
@@ -39,8 +39,8 @@ export class AutoConnector {
         { equals: compareStructural },
       ),
       reaction(
-        () => (this.isScanNeeded() ? network.state : null),
-        (networkState) => (networkState === null ? discovery.stopScan() : discovery.restartScan()),
+        () => this.isScanNeeded() && [network.state, setup.isGranted.localNetwork],
+        (scanConditions) => (scanConditions ? discovery.restartScan() : discovery.stopScan()),
         { equals: compareStructural, fireImmediately: true },
       ),
       reaction(

@@ -150,7 +150,7 @@ export class SessionStore {
     // Only `closeConnection` causes `idle`, and its callers set the next state. The foreground service must not see it.
     if (state === 'idle') return;
     if (state === 'failed' && this.connectionState === 'reconnecting') {
-      this.dependencies.notices.showCode('connectionLost');
+      this.dependencies.notices.showCode(failureReason === 'deviceRemoved' ? failureReason : 'connectionLost');
     }
     this.setState(this.pcId, state, failureReason);
   }

@@ -1,5 +1,6 @@
 import { UnsupportedDesktopError } from '../../companion-platform';
 import type { Pointer } from '../native-library';
+import { CORE_KEYBOARD } from '../xcb/constants';
 import { PACKET_BYTES, type XConnection } from '../xcb/x-connection';
 import { EVDEV_KEYCODE_OFFSET } from './keycodes';
 import { loadXkb } from './xkb-bindings';
@@ -51,12 +52,12 @@ export class KeyboardLayout {
   }
 
   readState(): KeyboardState {
-    const reply = this.connection.query(this.xkb.getState, this.deviceId) ?? Buffer.alloc(PACKET_BYTES);
+    const reply = this.connection.query(this.xkb.getState, CORE_KEYBOARD) ?? Buffer.alloc(PACKET_BYTES);
     return { modifiers: reply.readUInt8(8), lockedModifiers: reply.readUInt8(11), group: reply.readUInt8(12) };
   }
 
   setLockedModifiers(modifiers: number): void {
-    this.connection.send(this.xkb.lockState, this.deviceId, ALL_MODIFIERS, modifiers, 0, 0, 0, 0, 0);
+    this.connection.send(this.xkb.lockState, CORE_KEYBOARD, ALL_MODIFIERS, modifiers, 0, 0, 0, 0, 0);
   }
 
   getKeysym(keycode: number, modifiers: number, group: number): number {

@@ -1,4 +1,4 @@
-import { EventType, XTEST_DEVICE_IDS } from '../xcb/constants';
+import { CORE_KEYBOARD, EventType } from '../xcb/constants';
 import type { Extension, XConnection } from '../xcb/x-connection';
 
 // Values and layouts from xtestproto.h and XKBproto.h.
@@ -30,7 +30,7 @@ export class Xtest {
 
   /** The server starts a key's repeat timer at the press, so repeating is switched off for only that moment. */
   pressKeyWithoutRepeat(keycode: number): void {
-    const controls = this.connection.queryExtensionRequest(this.xkb, XKB_GET_CONTROLS, [XTEST_DEVICE_IDS.keyboard]);
+    const controls = this.connection.queryExtensionRequest(this.xkb, XKB_GET_CONTROLS, [CORE_KEYBOARD]);
     const wasRepeatEnabled = ((controls?.readUInt32LE(56) ?? 0) & REPEAT_KEYS_CONTROL) !== 0;
     this.setRepeatEnabled(false);
     this.setKey(keycode, true);
@@ -39,7 +39,7 @@ export class Xtest {
 
   private setRepeatEnabled(isEnabled: boolean): void {
     const words = new Array<number>(SET_CONTROLS_WORD_COUNT).fill(0);
-    words[0] = XTEST_DEVICE_IDS.keyboard;
+    words[0] = CORE_KEYBOARD;
     words.splice(5, 3, REPEAT_KEYS_CONTROL, isEnabled ? REPEAT_KEYS_CONTROL : 0, ENABLED_CONTROLS);
     this.connection.sendExtensionRequest(this.xkb, XKB_SET_CONTROLS, words);
   }

@@ -36,5 +36,8 @@ export const ModifierMask = { shift: 1, lock: 2, control: 4, alt: 8, numLock: 16
 export const BUTTON_NUMBERS = { left: 1, middle: 2, right: 3, back: 8, forward: 9 } as const;
 export const WHEEL_BUTTON_NUMBERS = { up: 4, down: 5, left: 6, right: 7 } as const;
 
+/** XkbUseCoreKbd. A change to this keyboard's state or controls applies to all of its slave devices. */
+export const CORE_KEYBOARD = 0x100;
+
 /** The server creates these slave devices right after the core pointer and keyboard, so their ids are fixed. */
 export const XTEST_DEVICE_IDS = { pointer: 4, keyboard: 5 } as const;

@@ -33,8 +33,8 @@ export class HookCapture implements CaptureBackend {
     return 'pass';
   });
 
-  private readonly keyboardHook = createKeyboardHook((_message, event) =>
-    event.dwExtraInfo === this.injectionMarker ? 'pass' : this.keyboard.handleHookEvent(event),
+  private readonly keyboardHook = createKeyboardHook((message, event) =>
+    event.dwExtraInfo === this.injectionMarker ? 'pass' : this.keyboard.handleHookEvent(message, event),
   );
 
   private readonly hookMonitor: HookMonitor = new HookMonitor({

@@ -2,10 +2,9 @@ import type { Disposition, KeyEvent } from '../../capture/capture-state-machine'
 import { DEFAULT_MODIFIERS_BY_CODE, KEYS_BY_SCAN_CODE } from '../../capture/key-codes';
 import {
   CODES_BY_VIRTUAL_KEY,
+  LOCK_KEYS,
   VK_BACK,
-  VK_CAPITAL,
   VK_LCONTROL,
-  VK_NUMLOCK,
   VK_PACKET,
   VK_RETURN,
   VK_RMENU,
@@ -13,8 +12,9 @@ import {
   VK_TAB,
 } from './virtual-keys';
 
+const WM_KEYDOWN = 0x100;
+const WM_SYSKEYDOWN = 0x104;
 const LLKHF_EXTENDED = 0x1;
-const LLKHF_UP = 0x80;
 const EXTENDED_PREFIX = 0xe000;
 /** Marks the events that Windows adds: the Ctrl of AltGr (0x21d), and Shift changes around keypad keys (0x22a). */
 const SIMULATED_SCAN_CODE_FLAG = 0x200;
@@ -22,8 +22,6 @@ const SPACE_PRESS = { virtualKey: VK_SPACE, scanCode: 0x39, isShiftHeld: false, 
 const MAX_CHAINED_DEAD_KEYS = 4;
 /** Windows types a pending accent by itself before these keys. */
 const EDITING_KEYS = [VK_BACK, VK_TAB, VK_RETURN];
-/** These always reach Windows, whose lock state selects the text and drives the keyboard's lights. */
-const LOCK_KEYS = [VK_CAPITAL, VK_NUMLOCK];
 
 /** The fields of `KBDLLHOOKSTRUCT`. */
 export interface KeyboardHookEvent {
@@ -71,13 +69,14 @@ export class KeyboardDecoder {
     return [...this.heldKeys.keys()].some(this.dependencies.isVirtualKeyDown);
   }
 
-  handleHookEvent(event: KeyboardHookEvent): Disposition {
-    const { vkCode, scanCode, flags } = event;
-    const isDown = (flags & LLKHF_UP) === 0;
+  handleHookEvent(message: number, event: KeyboardHookEvent): Disposition {
+    const { vkCode, scanCode } = event;
+    const isDown = message === WM_KEYDOWN || message === WM_SYSKEYDOWN;
     let disposition: Disposition = 'pass';
     if (vkCode === VK_PACKET) disposition = this.handlePacket(String.fromCharCode(scanCode), isDown);
     else if ((scanCode & SIMULATED_SCAN_CODE_FLAG) === 0) disposition = this.handlePhysicalKey(event, isDown);
     else if (vkCode === VK_LCONTROL) disposition = this.handleAltGraphControl(isDown);
+    // The lock state of Windows selects the text and drives the keyboard's lights, so it has to stay current.
     if (disposition === 'pass' || LOCK_KEYS.includes(vkCode)) return 'pass';
     // The hook can miss a press, and suppressing its release would leave the key down on the PC.
     return !isDown && this.dependencies.isVirtualKeyDown(vkCode) ? 'pass' : 'suppress';
@@ -144,7 +143,9 @@ export class KeyboardDecoder {
 
   private resolveText({ vkCode, scanCode }: KeyboardHookEvent): string {
     const modifiers = [...this.heldKeys.values()];
-    if (modifiers.some((modifier) => modifier === 'ctrl' || modifier === 'alt' || modifier === 'meta')) return '';
+    // A shortcut keeps its letter, and neither takes nor leaves an accent.
+    const isShortcut = modifiers.some((modifier) => modifier === 'ctrl' || modifier === 'alt' || modifier === 'meta');
+    if (isShortcut) this.discardPendingAccent();
     const { text, isDeadKey } = this.dependencies.layout.translateKey({
       virtualKey: vkCode,
       scanCode,
@@ -152,6 +153,7 @@ export class KeyboardDecoder {
       isAltGraphHeld: this.isAltGraphHeld,
     });
     if (text !== '') this.pendingAccent = isDeadKey ? text : '';
+    if (isShortcut && isDeadKey) this.discardPendingAccent();
     // Escape returns a pending accent along with its control character, and should only cancel it.
     return isDeadKey || /\p{Cc}/u.test(text) ? '' : text;
   }

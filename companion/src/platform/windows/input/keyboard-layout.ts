@@ -1,7 +1,7 @@
 import { getForegroundKeyboardLayout } from '../foreground-window';
 import { user32 } from '../win32';
 import type { KeyboardLayout } from './keyboard-decoder';
-import { VK_CAPITAL, VK_CONTROL, VK_LCONTROL, VK_MENU, VK_RMENU, VK_SHIFT } from './virtual-keys';
+import { LOCK_KEYS, VK_CONTROL, VK_LCONTROL, VK_MENU, VK_RMENU, VK_SHIFT } from './virtual-keys';
 
 const MAPVK_VSC_TO_VK_EX = 3;
 const MAPVK_VK_TO_VSC_EX = 4;
@@ -34,7 +34,7 @@ export const foregroundKeyboardLayout: KeyboardLayout = {
 
   translateKey({ virtualKey, scanCode, isShiftHeld, isAltGraphHeld }) {
     const keyState = new Uint8Array(KEY_STATE_BYTES);
-    keyState[VK_CAPITAL] = GetKeyState(VK_CAPITAL) & KEY_TOGGLED_BIT;
+    for (const key of LOCK_KEYS) keyState[key] = GetKeyState(key) & KEY_TOGGLED_BIT;
     if (isShiftHeld) keyState[VK_SHIFT] = KEY_DOWN_BIT;
     if (isAltGraphHeld) for (const key of [VK_CONTROL, VK_LCONTROL, VK_MENU, VK_RMENU]) keyState[key] = KEY_DOWN_BIT;
     const output = Buffer.alloc(MAX_TEXT_UNITS * 2);

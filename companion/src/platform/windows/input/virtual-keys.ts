@@ -12,6 +12,8 @@ export const VK_LCONTROL = 0xa2;
 export const VK_RMENU = 0xa5;
 export const VK_PACKET = 0xe7;
 
+export const LOCK_KEYS = [VK_CAPITAL, VK_NUMLOCK];
+
 /**
  * The keys that their virtual key identifies better than their scan code: Windows flags the right Shift key as
  * extended, Pause shares its scan code with Num Lock, and keypad keys navigate while Num Lock is off.

@@ -1,5 +1,5 @@
 import { build, type BuildOptions } from 'esbuild';
-import { existsSync, readdirSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import writeFileAtomic from 'write-file-atomic';
@@ -46,7 +46,6 @@ export function bundleNodePrograms(entryPoints: string[], outputDirectory: strin
 
 function bundleWindow(outputDirectory: string): Promise<void> {
   const entryPoints = ['main.tsx', 'index.html'].map((fileName) => path.join(COMPANION_DIRECTORY, 'ui', fileName));
-  if (!entryPoints.every(existsSync)) return Promise.resolve();
   const options: BuildOptions = {
     entryPoints,
     loader: { '.html': 'copy', '.svg': 'file' },

@@ -3,9 +3,7 @@ import { UnsupportedDesktopError, type CompanionPlatform } from './companion-pla
 /** Each desktop's module loads that desktop's libraries, so only the matching one is imported. */
 export async function createPlatform(bundleDirectory: string): Promise<CompanionPlatform> {
   if (process.platform === 'win32') {
-    const { createWindowsPlatform } = await import('./windows/windows-platform').catch((error) =>
-      Promise.reject(error),
-    );
+    const { createWindowsPlatform } = await import('./windows/windows-platform');
     return createWindowsPlatform({ bundleDirectory });
   }
   if (process.platform === 'linux') {

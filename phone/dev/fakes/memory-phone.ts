@@ -1,5 +1,6 @@
 import type { PeerLink } from '@pc-mouse-control/protocol/connection/peer-link';
 import type { ServerSession } from '@pc-mouse-control/protocol/connection/server-session';
+import type { Modifier } from '@pc-mouse-control/protocol/messages/input';
 import type { Message, MessageOfType } from '@pc-mouse-control/protocol/messages/message';
 import { FakeScheduler } from '@pc-mouse-control/protocol/testing/fake-scheduler';
 import { MemoryPc } from '@pc-mouse-control/protocol/testing/memory-pc';
@@ -66,6 +67,20 @@ export class MemoryPhone {
   async sendFromPc(...messages: Message[]): Promise<void> {
     for (const message of messages) this.pcSession?.send(message);
     await this.advanceTime();
+  }
+
+  /** Presses and releases each chord on the PC, such as `ctrl+shift+ArrowLeft`. */
+  async pressKeys(...chords: string[]): Promise<void> {
+    for (const chord of chords) {
+      const names = chord.split('+');
+      const key = { t: 'key' as const, code: names.pop()!, text: '', mods: names as Modifier[] };
+      await this.sendFromPc({ ...key, down: true }, { ...key, down: false });
+    }
+  }
+
+  /** Sends one key for each character of `text`, without waiting in between. */
+  typeText(text: string, mods: Modifier[] = [], code = ''): Promise<void> {
+    return this.sendFromPc(...[...text].map((character): Message => ({ t: 'key', code, text: character, mods })));
   }
 
   async restart(): Promise<void> {

@@ -19,10 +19,13 @@ export class PairingLockout {
   /** Returns the attempts left: the lower of the phone's count and the PC's. At 0 the lockout starts. */
   recordFailedAttempt(pcAttemptsLeft = Infinity, pcRetryAfterMs = PAIRING_LOCKOUT_MS): number {
     const ownAttemptsLeft = MAX_PAIRING_ATTEMPTS - ++this.failedAttemptCount;
-    if (ownAttemptsLeft === 0) this.startLockout(PAIRING_LOCKOUT_MS);
-    else if (pcAttemptsLeft === 0) this.startLockout(Math.min(pcRetryAfterMs, PAIRING_LOCKOUT_MS));
-    // A short `pcRetryAfterMs` must not renew the phone's attempts.
-    if (ownAttemptsLeft === 0) this.resetAttempts();
+    if (ownAttemptsLeft === 0) {
+      this.resetAttempts();
+      this.startLockout(PAIRING_LOCKOUT_MS);
+    } else if (pcAttemptsLeft === 0) {
+      // The phone's count stays, so that a short `pcRetryAfterMs` cannot renew the attempts.
+      this.startLockout(Math.min(pcRetryAfterMs, PAIRING_LOCKOUT_MS));
+    }
     return Math.min(ownAttemptsLeft, pcAttemptsLeft);
   }
 

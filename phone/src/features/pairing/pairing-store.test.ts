@@ -92,7 +92,7 @@ describe('lockout', () => {
     expect(pairing.phase).toBe('paired');
   });
 
-  test("the PC's lockout is counted down, and the attempts start anew after it", async () => {
+  test("the PC's lockout is counted down, and its error ends with it", async () => {
     await submitWrongCode();
     for (let attemptIndex = 0; attemptIndex < 4; attemptIndex++) phone.pc.codeIssuer.recordFailedAttempt();
     await phone.advanceTime(20_000);

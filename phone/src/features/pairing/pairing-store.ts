@@ -9,7 +9,7 @@ import { action, computed, makeObservable, observable, observableRef, reaction }
 import type { Disposables } from '../../disposables';
 import type { PhonePlatform } from '../../platform/phone-platform';
 import type { PairedPc } from '../../storage/paired-pc-repository';
-import { getDisplayName, type DevicesStore } from '../devices/devices-store';
+import type { DevicesStore } from '../devices/devices-store';
 import type { DiscoveryStore } from '../devices/discovery-store';
 import { getDeviceName } from '../session/layout-store';
 import type { SessionStore } from '../session/session-store';
@@ -119,9 +119,9 @@ export class PairingStore {
 
   /** For a PC that removed this phone, changed its certificate, or whose credentials are unreadable. */
   beginPairingAgain(pc: PairedPc): void {
-    const { hostId, protocolVersion } = pc;
+    const { hostId, name, protocolVersion } = pc;
     const { ip, port } = this.dependencies.discovery.getPcByHostId(hostId) ?? { ip: pc.lastIp, port: pc.port };
-    this.beginPairing({ hostId, name: getDisplayName(pc), ip, port, protocolVersion });
+    this.beginPairing({ hostId, name, ip, port, protocolVersion });
   }
 
   /** Add by IP. Returns the problem with the typed text, or `null` when pairing has begun. */

@@ -15,9 +15,9 @@ export interface BackgroundExecutionDependencies extends Pick<PhonePlatform, 'fo
   disposables: Disposables;
 }
 
-function getNotificationContent({ pc, pcId, connectionState }: SessionStore): NotificationContent | null {
-  if (pcId === null || connectionState === 'idle') return null;
-  return getConnectionNotification(connectionState, pc === null ? '' : getDisplayName(pc));
+function getNotificationContent({ pc, connectionState }: SessionStore): NotificationContent | null {
+  if (pc === null || connectionState === 'idle') return null;
+  return getConnectionNotification(connectionState, getDisplayName(pc));
 }
 
 /** Runs the foreground service from Connect until Disconnect, and keeps the screen awake when that is set. */

@@ -34,6 +34,13 @@ test('a connection records its time and round trip, and shows the PC as online',
   expect(session.isPcOnline(session.pc)).toBe(true);
 });
 
+test('the last connected time is the end of the last connection', async () => {
+  await phone.advanceTime(60_000);
+  session.disconnect();
+
+  expect(phone.stores.devices.pairedPcs[0].lastConnectedAt).toBe(phone.scheduler.getEpochMs());
+});
+
 test('disposing the stores leaves no timer', async () => {
   await phone.stores.dispose();
   await phone.advanceTime();
@@ -206,6 +213,15 @@ describe('connection without a tap', () => {
       await phone.advanceTime(60_000);
 
       expect(session).toMatchObject({ state: 'failed', pcId: homePc.id });
+    });
+
+    test('on another network, the PC that answers replaces a chosen one that never connected', async () => {
+      session.connect(homePc.id);
+      await phone.advanceTime(1_000);
+      phone.platform.networkMonitor.setState({ localHosts: ['192.168.1.51'] });
+      await phone.advanceTime(1_000);
+
+      expect(session).toMatchObject({ state: 'connected', pcId: officePcId });
     });
 
     test('a forged hello for it does not keep the phone from the last used PC', async () => {

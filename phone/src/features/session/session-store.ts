@@ -41,7 +41,7 @@ export class SessionStore {
   startedAt: number | null = null;
   roundTripMs: number | null = null;
   hasPointer = false;
-  /** The user chose this PC and it has not connected yet, so no other PC may take its place. */
+  /** The user chose this PC and it has not connected yet, so no other PC replaces it on this network. */
   isAwaitingChosenPc = false;
   /** Invalidates a keychain read that a later call has overtaken. */
   private attemptId = 0;
@@ -66,6 +66,7 @@ export class SessionStore {
       () => this.endSession(),
       clientSession.events.on('stateChange', () => this.handleStateChange()),
       clientSession.events.on('linkOpen', (_link, address) => this.handleLinkOpen(address)),
+      clientSession.events.on('linkClose', () => this.handleLinkClose()),
       clientSession.events.on(
         'roundTrip',
         action((roundTripMs) => (this.roundTripMs = roundTripMs)),
@@ -102,9 +103,8 @@ export class SessionStore {
   /** The user's Connect or Try again. Does nothing when that PC is connected already. */
   connect(pcId: string): void {
     if (pcId === this.pcId && this.isConnected) return;
-    this.isAwaitingChosenPc = true;
     void this.dependencies.settings.updateSettings({ preferredPcId: pcId });
-    void this.startSession(pcId);
+    void this.startSession(pcId, { isChosenByUser: true });
   }
 
   /** The user's Disconnect: nothing connects automatically until the next `connect`, also after a restart. */
@@ -113,10 +113,11 @@ export class SessionStore {
     this.endSession();
   }
 
-  /** Replaces any current session, without changing the user's choice of PC. */
-  async startSession(pcId: string): Promise<void> {
+  /** Replaces any current session, without changing `preferredPcId`. */
+  async startSession(pcId: string, { isChosenByUser = false } = {}): Promise<void> {
     const { clientSession, devices, discovery, settings, network } = this.dependencies;
     const attemptId = this.closeConnection();
+    this.isAwaitingChosenPc = isChosenByUser;
     if (!network.isOnLocalNetwork) return this.setState(pcId, 'failed', 'noLocalNetwork');
     this.setState(pcId, 'connecting', null);
 
@@ -162,6 +163,11 @@ export class SessionStore {
     this.startedAt = scheduler.getEpochMs();
     void devices.updatePc(this.pcId, { lastIp: host, port, lastConnectedAt: this.startedAt });
     if (settings.values.preferredPcId !== this.pcId) void settings.updateSettings({ preferredPcId: this.pcId });
+  }
+
+  private handleLinkClose(): void {
+    const { devices, scheduler } = this.dependencies;
+    if (this.pc !== null) void devices.updatePc(this.pc.id, { lastConnectedAt: scheduler.getEpochMs() });
   }
 
   private setState(pcId: string | null, state: ConnectionState, failureReason: SessionFailureReason | null): void {

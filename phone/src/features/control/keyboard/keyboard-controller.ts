@@ -11,7 +11,7 @@ import type { TextEditor } from './text-editor';
 
 const MAX_QUEUED_COMMANDS = 1_024;
 
-type QueuedCommand = KeyCommand | { kind: 'pasteText'; text: string } | { kind: 'forgetField' };
+type QueuedCommand = KeyCommand | { kind: 'pasteText'; text: string } | { kind: 'pastePcClipboard' | 'forgetField' };
 
 export interface KeyboardControllerDependencies extends Pick<
   PhonePlatform,
@@ -48,6 +48,8 @@ export class KeyboardController {
     const { lastItem } = this.queue;
     if (command.kind === 'insert' && lastItem?.kind === 'insert' && lastItem.text.length < MAX_TEXT_LENGTH) {
       lastItem.text += command.text;
+    } else if (command.kind === 'paste' && this.dependencies.pcClipboard.isAvailable) {
+      this.pastePcClipboard();
     } else {
       this.queue.enqueue(command);
     }
@@ -58,7 +60,7 @@ export class KeyboardController {
   }
 
   pastePcClipboard(): void {
-    this.queue.enqueue({ kind: 'paste' });
+    this.queue.enqueue({ kind: 'pastePcClipboard' });
   }
 
   pasteText(text: string): void {
@@ -89,9 +91,8 @@ export class KeyboardController {
         return this.copySelection(command.kind);
       case 'pasteText':
         return this.writeAndPasteText(command.text);
-      case 'paste': {
-        if (!pcClipboard.isAvailable) return this.applyEditCommand({ kind: 'paste' });
-        const text = await pcClipboard.requestText();
+      case 'pastePcClipboard': {
+        const text = pcClipboard.isAvailable ? await pcClipboard.requestText() : null;
         return text === null ? undefined : this.writeAndPasteText(text);
       }
       default:

@@ -36,7 +36,7 @@ export class NodeEditor implements TextEditor {
     private readonly showNotice: (code: NoticeCode) => void,
   ) {
     const state = readTextState(field, memory);
-    const knownText = field.isPassword ? (memory.password ?? '') : state.text;
+    const knownText = field.isPassword && !field.isShowingHint ? (memory.password ?? '') : state.text;
     this.isTextKnown = knownText.length === state.text.length;
     this.state = this.isTextKnown ? { ...state, text: knownText } : state;
   }
@@ -60,6 +60,7 @@ export class NodeEditor implements TextEditor {
         }
         return this.applyEdit(applyKeyPress(state, command));
       case 'selectAll':
+        if (!this.isTextKnown) this.memory.password = null;
         return this.writeState({ text: state.text, anchor: 0, caret: state.text.length });
       case 'undo':
         return this.isPassword ? undefined : this.writeState(this.memory.history.undoEdit(state));

@@ -1,7 +1,7 @@
 import type { Size } from '@pc-mouse-control/protocol/geometry';
 import { startCompanionProcess, type CompanionProcess } from '../../../support/companion-process';
 import { startHeadlessPhone, type HeadlessPhone } from '../../../support/headless-phone';
-import { clickPromptButton } from '../../../support/prompt-buttons';
+import { clickPromptButton } from './prompt-buttons';
 import { RemoteViewer } from '../../../support/remote-viewer';
 import { startXvfb, type XvfbDisplay } from '../../../support/xvfb';
 

@@ -14,7 +14,7 @@ export interface H264Codec {
   name: FFEncoderCodec;
   pixelFormat: AVPixelFormat;
   options: Record<string, string | number>;
-  /** Whether an open context follows changes of its bitrate. */
+  /** Whether an open context follows a change of its bitrate without a reset and a key frame. */
   isReconfigurable: boolean;
 }
 
@@ -35,7 +35,7 @@ export const HARDWARE_CODECS: H264Codec[] = [
       dpb_size: 1,
       'forced-idr': 1,
     },
-    isReconfigurable: true,
+    isReconfigurable: false,
   },
   {
     name: FF_ENCODER_H264_AMF,
@@ -62,7 +62,7 @@ export const HARDWARE_CODECS: H264Codec[] = [
       max_dec_frame_buffering: 1,
       forced_idr: 1,
     },
-    isReconfigurable: true,
+    isReconfigurable: false,
   },
 ];
 

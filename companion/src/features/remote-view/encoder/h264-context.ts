@@ -60,7 +60,7 @@ export class H264Context {
     context.maxBFrames = 0;
     context.threadCount = THREAD_COUNT;
     context.threadType = FF_THREAD_SLICE;
-    this.setBitrate(bitsPerSecond);
+    this.setBitrate(bitsPerSecond, 0);
     const options = Dictionary.fromObject({ ...codec.options, refs: 1 });
     FFmpegError.throwIfError(await context.open2(implementation, options), `open ${codec.name}`);
 
@@ -71,9 +71,12 @@ export class H264Context {
     this.allocatePicture();
   }
 
-  setBitrate(bitsPerSecond: number): void {
-    this.context.bitRate = BigInt(Math.round(bitsPerSecond * AVERAGE_BITRATE_SHARE));
-    this.context.rcMaxRate = BigInt(bitsPerSecond);
+  /** Rate control assumes the nominal frame rate, so a frame that follows a longer interval is granted its bits. */
+  setBitrate(bitsPerSecond: number, elapsedMs: number): void {
+    const intervalCount = Math.min(elapsedMs / 1000, RATE_BUFFER_SECONDS) * this.context.framerate.num;
+    const maxRate = bitsPerSecond * Math.max(1, intervalCount);
+    this.context.bitRate = BigInt(Math.round(maxRate * AVERAGE_BITRATE_SHARE));
+    this.context.rcMaxRate = BigInt(Math.round(maxRate));
     this.context.rcBufferSize = Math.round(bitsPerSecond * RATE_BUFFER_SECONDS);
   }
 

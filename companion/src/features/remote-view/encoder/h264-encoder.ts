@@ -4,8 +4,9 @@ import { H264Context } from './h264-context';
 import { getVideoSize, roundDownToEven } from './quality-levels';
 import type { EncodedFrame, EncodeOptions } from './video-pipeline';
 
-/** Reopening costs a key frame, so a codec with a fixed bitrate follows only changes of at least this factor. */
-const REOPEN_BITRATE_FACTOR = 1.5;
+/** Reopening costs a key frame, so a codec with a fixed bitrate ignores changes between these ratios. */
+const MIN_TOLERATED_BITRATE_RATIO = 0.9;
+const MAX_TOLERATED_BITRATE_RATIO = 1.5;
 
 /** Encodes with the first of `codecs` that works on this PC, and reopens it when the options require that. */
 export class H264Encoder {
@@ -19,7 +20,7 @@ export class H264Encoder {
     image.height = roundDownToEven(image.height);
     const context = this.getReusableContext(options);
     if (context === null) return this.encodeWithNewContext(image, options);
-    if (context.codec.isReconfigurable) context.setBitrate(options.bitsPerSecond);
+    if (context.codec.isReconfigurable) context.setBitrate(options.bitsPerSecond, options.elapsedMs);
     return context.encodeImage(image, options.isKeyFrameRequired);
   }
 
@@ -27,7 +28,8 @@ export class H264Encoder {
     if (this.current?.openedWith.level !== level) return null;
     const { context, openedWith } = this.current;
     const ratio = bitsPerSecond / openedWith.bitsPerSecond;
-    return context.codec.isReconfigurable || Math.max(ratio, 1 / ratio) < REOPEN_BITRATE_FACTOR ? context : null;
+    const isTolerated = ratio > MIN_TOLERATED_BITRATE_RATIO && ratio < MAX_TOLERATED_BITRATE_RATIO;
+    return context.codec.isReconfigurable || isTolerated ? context : null;
   }
 
   private async encodeWithNewContext(image: Frame, options: EncodeOptions): Promise<EncodedFrame> {

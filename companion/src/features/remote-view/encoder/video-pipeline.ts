@@ -14,6 +14,8 @@ const MAX_REFINEMENT_COUNT = 60;
 export interface EncodeOptions {
   level: QualityLevel;
   bitsPerSecond: number;
+  /** The time since the previous frame. */
+  elapsedMs: number;
   isKeyFrameRequired: boolean;
 }
 
@@ -42,6 +44,7 @@ export class VideoPipeline<Image extends { free(): void }> {
   private currentImage: Image | null = null;
   private isKeyFrameRequired = false;
   private isRefinementDue = false;
+  private previousFrameAtMs = -Infinity;
   private refinementCount = 0;
   private smallFrameCount = 0;
   private resumeEncoding: (() => void) | null = null;
@@ -118,9 +121,12 @@ export class VideoPipeline<Image extends { free(): void }> {
     this.isRefinementDue = false;
     this.refinementTimer.cancel();
 
-    const capturedAtMs = pendingImage?.capturedAtMs ?? scheduler.getMonotonicMs();
+    const nowMs = scheduler.getMonotonicMs();
+    const capturedAtMs = pendingImage?.capturedAtMs ?? nowMs;
     const { bitsPerSecond } = this.congestion;
-    const { payload, ...format } = await encodeImage(this.currentImage!, { level, bitsPerSecond, isKeyFrameRequired });
+    const options = { level, bitsPerSecond, isKeyFrameRequired, elapsedMs: nowMs - this.previousFrameAtMs };
+    this.previousFrameAtMs = nowMs;
+    const { payload, ...format } = await encodeImage(this.currentImage!, options);
     const sequenceNumber = this.nextSequenceNumber++;
     const timestampUs = Math.round(capturedAtMs * 1000);
     const encodeDurationMs = Math.round(scheduler.getMonotonicMs() - capturedAtMs);

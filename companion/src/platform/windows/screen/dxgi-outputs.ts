@@ -1,13 +1,12 @@
 import type { Rectangle } from '@pc-mouse-control/protocol/geometry';
 import koffi from 'koffi';
+import { isDeepStrictEqual } from 'node:util';
 import { checkHresult, ComObject, declareComMethod, encodeGuid, readOutputPointer } from '../com-object';
+import { convertRect } from '../win32';
 
 const DXGI_OUTPUT_DESC = koffi.struct({
   deviceName: koffi.array('char16', 32),
-  left: 'int32',
-  top: 'int32',
-  right: 'int32',
-  bottom: 'int32',
+  desktopCoordinates: 'RECT',
   attachedToDesktop: 'int32',
   rotation: 'int32',
   monitor: 'void *',
@@ -23,10 +22,8 @@ const DXGI_MODE_ROTATION_IDENTITY = 1;
 function isUnrotatedAt(output: ComObject, bounds: Rectangle): boolean {
   const description = Buffer.alloc(koffi.sizeof(DXGI_OUTPUT_DESC));
   output.callMethod(GET_DESC, description);
-  const { left, top, right, bottom, rotation } = koffi.decode(description, DXGI_OUTPUT_DESC);
-  const hasSameBounds =
-    left === bounds.x && top === bounds.y && right - left === bounds.width && bottom - top === bounds.height;
-  return hasSameBounds && rotation <= DXGI_MODE_ROTATION_IDENTITY;
+  const { desktopCoordinates, rotation } = koffi.decode(description, DXGI_OUTPUT_DESC);
+  return isDeepStrictEqual(convertRect(desktopCoordinates), bounds) && rotation <= DXGI_MODE_ROTATION_IDENTITY;
 }
 
 /**

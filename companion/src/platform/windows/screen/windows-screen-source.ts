@@ -1,15 +1,13 @@
 import type { Rectangle } from '@pc-mouse-control/protocol/geometry';
-import koffi from 'koffi';
 import { setTimeout as waitForTimeout } from 'node:timers/promises';
 import type { ScreenGrabber, ScreenSource } from '../../screen-source';
 import { createGrabber, openCaptureDevice } from '../../screen/capture-device';
 import { openWasapiRecorder } from '../audio/wasapi-recorder';
+import { enablePerMonitorDpiAwareness } from '../dpi-awareness';
+import { user32 } from '../win32';
 import { getOutputIndex } from './dxgi-outputs';
 
-const user32 = koffi.load('user32.dll');
 const GetLastInputInfo = user32.func('int __stdcall GetLastInputInfo(void *info)');
-const SetProcessDpiAwarenessContext = user32.func('int __stdcall SetProcessDpiAwarenessContext(intptr context)');
-const DPI_AWARENESS_CONTEXT_PER_MONITOR_AWARE_V2 = -4;
 
 /** Opening blocks until the output presents an image, which a sleeping monitor never does. */
 const DUPLICATION_OPEN_TIMEOUT_MS = 2_000;
@@ -58,7 +56,7 @@ async function openGdiGrabber(bounds: Rectangle): Promise<ScreenGrabber> {
 export const windowsScreenSource: ScreenSource = {
   openGrabber(bounds, isHardwareAllowed) {
     // Otherwise Windows scales coordinates, and `bounds` is in physical pixels.
-    SetProcessDpiAwarenessContext(DPI_AWARENESS_CONTEXT_PER_MONITOR_AWARE_V2);
+    enablePerMonitorDpiAwareness();
     return isHardwareAllowed
       ? openDuplicationGrabber(bounds).catch(() => openGdiGrabber(bounds))
       : openGdiGrabber(bounds);

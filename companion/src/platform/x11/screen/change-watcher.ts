@@ -1,30 +1,33 @@
 import type { Rectangle } from '@pc-mouse-control/protocol/geometry';
 import koffi from 'koffi';
 import { promisify } from 'node:util';
+import { loadLibrary, type Pointer } from '../native-library';
 
 const libc = koffi.load('libc.so.6');
-const xlib = koffi.load('libX11.so.6');
-const xdamage = koffi.load('libXdamage.so.1');
-const xfixes = koffi.load('libXfixes.so.3');
+const bindXlib = loadLibrary('libX11.so.6', 'libx11-6');
+const bindDamage = loadLibrary('libXdamage.so.1', 'libxdamage1');
+const bindFixes = loadLibrary('libXfixes.so.3', 'libxfixes3');
 
 const poll = promisify(libc.func('int poll(void *fds, unsigned long count, int timeoutMs)').async);
-const XOpenDisplay = xlib.func('void *XOpenDisplay(const char *name)');
-const XDefaultRootWindow = xlib.func('unsigned long XDefaultRootWindow(void *display)');
-const XConnectionNumber = xlib.func('int XConnectionNumber(void *display)');
-const XPending = xlib.func('int XPending(void *display)');
-const XNextEvent = xlib.func('int XNextEvent(void *display, void *event)');
-const XSync = xlib.func('int XSync(void *display, int discard)');
-const XQueryPointer = xlib.func(
+const XOpenDisplay = bindXlib<Pointer>('void *XOpenDisplay(const char *name)');
+const XDefaultRootWindow = bindXlib<number>('unsigned long XDefaultRootWindow(void *display)');
+const XConnectionNumber = bindXlib<number>('int XConnectionNumber(void *display)');
+const XPending = bindXlib<number>('int XPending(void *display)');
+const XNextEvent = bindXlib<number>('int XNextEvent(void *display, void *event)');
+const XSync = bindXlib<number>('int XSync(void *display, int discard)');
+const XQueryPointer = bindXlib<number>(
   'int XQueryPointer(void *display, unsigned long window, void *root, void *child, _Out_ int *rootX, _Out_ int *rootY, void *windowX, void *windowY, void *mask)',
 );
-const XDamageQueryExtension = xdamage.func(
+const XDamageQueryExtension = bindDamage<number>(
   'int XDamageQueryExtension(void *display, _Out_ int *eventBase, _Out_ int *errorBase)',
 );
-const XDamageCreate = xdamage.func('unsigned long XDamageCreate(void *display, unsigned long drawable, int level)');
-const XDamageSubtract = xdamage.func(
+const XDamageCreate = bindDamage<number>(
+  'unsigned long XDamageCreate(void *display, unsigned long drawable, int level)',
+);
+const XDamageSubtract = bindDamage(
   'void XDamageSubtract(void *display, unsigned long damage, unsigned long repair, unsigned long parts)',
 );
-const XFixesSelectCursorInput = xfixes.func(
+const XFixesSelectCursorInput = bindFixes(
   'void XFixesSelectCursorInput(void *display, unsigned long window, unsigned long mask)',
 );
 
@@ -61,7 +64,7 @@ function isOverlapping(first: Rectangle, second: Rectangle): boolean {
 
 /** Tells when the image inside `bounds` may have changed. The pointer causes no damage, so its position is polled. */
 export class ChangeWatcher {
-  private readonly display: bigint;
+  private readonly display: Pointer;
   private readonly rootWindow: number;
   private readonly damage: number;
   private readonly damageEventType: number;
@@ -110,7 +113,7 @@ export class ChangeWatcher {
 
   /** Returns whether an event concerned `bounds` or the pointer's shape. */
   private drainEvents(): boolean {
-    const eventCount: number = XPending(this.display);
+    const eventCount = XPending(this.display);
     if (eventCount === 0) return false;
     let isAffected = false;
     for (let index = 0; index < eventCount; index++) {

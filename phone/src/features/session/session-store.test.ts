@@ -239,6 +239,20 @@ describe('connection without a tap', () => {
 });
 
 describe('security', () => {
+  test('input from a peer that has not authenticated has no effect', async () => {
+    jest.spyOn(phone.pc.server, 'acceptSocket').mockImplementation((socket) =>
+      socket.events.on('text', () => {
+        socket.sendText('{"t":"action","a":"home"}');
+        socket.sendText('{"t":"clipboard","text":"injected"}');
+      }),
+    );
+    await phone.restart();
+
+    expect(phone.stores.session).toMatchObject({ state: 'failed', failureReason: 'protocolError' });
+    expect(phone.platform.accessibility.globalActions).toEqual([]);
+    expect(phone.platform.device.clipboardText).toBe('');
+  });
+
   test('a forged hello changes no record', async () => {
     const storedPc = session.pc;
     await stopPc();

@@ -52,12 +52,10 @@ export function computeTotals(rows: readonly TransferRow[]): TransferTotals {
 export function splitFileName(name: string): { head: string; tail: string } {
   const characters = [...name];
   if (characters.length <= 2 * NAME_TAIL_LENGTH) return { head: name, tail: '' };
-  let splitIndex = characters.length - NAME_TAIL_LENGTH;
-  // A layout drops a space at the end of `head` or the start of `tail`.
-  while (splitIndex < characters.length && `${characters[splitIndex - 1]}${characters[splitIndex]}`.includes(' ')) {
-    splitIndex += 1;
-  }
-  return { head: characters.slice(0, splitIndex).join(''), tail: characters.slice(splitIndex).join('') };
+  const lastCharacters = characters.slice(-NAME_TAIL_LENGTH).join('');
+  const tail = lastCharacters.slice(lastCharacters.lastIndexOf(' ') + 1);
+  // A layout would drop an ordinary space at the end of `head`.
+  return { head: name.slice(0, name.length - tail.length).replace(/ $/, '\u00a0'), tail };
 }
 
 function getFailureText(reason: TransferFailureReason, isSend: boolean, context: TransferContext): string {
@@ -103,11 +101,11 @@ export function getTransferErrorText(row: TransferRow, context: TransferContext)
   return getFailureText(row.failureReason ?? 'ioError', row.direction === 'send', context);
 }
 
-/** The line under a row's name: its size and its state in words. */
+/** The line under a row's name: its size or kind, and its state in words. */
 export function getTransferStatusText(row: TransferRow, context: TransferContext): string {
   const { peerName, isPeerConnected } = context;
   const isSend = row.direction === 'send';
-  const size = row.kind === 'text' ? formatCount(row.sizeBytes, 'character') : formatBytes(row.sizeBytes);
+  const size = row.kind === 'file' ? formatBytes(row.sizeBytes) : row.linkUrl === null ? 'Text' : 'Link';
   switch (row.state) {
     case 'queued':
       return [

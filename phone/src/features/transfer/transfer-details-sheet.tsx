@@ -1,3 +1,4 @@
+import { formatCount } from '@pc-mouse-control/presentation/formatters';
 import { SPACING } from '@pc-mouse-control/presentation/tokens';
 import { getTransferErrorText, getTransferStatusText } from '@pc-mouse-control/presentation/transfer-text';
 import { isTransferActive } from '@pc-mouse-control/protocol/transfer/transfer';
@@ -35,7 +36,7 @@ export const TransferDetailsSheet = observer(function TransferDetailsSheet(
     onDismiss();
   };
   return (
-    <Sheet title={text === null ? row.name : row.linkUrl === null ? 'Text' : 'Link'} onDismiss={onDismiss}>
+    <Sheet title={text === null ? row.name : formatCount(text.length, 'character')} onDismiss={onDismiss}>
       <View style={styles.status}>
         <Text color="onSurfaceVariant">{getTransferStatusText(row, context)}</Text>
         {errorText !== null && <Text color="error">{errorText}</Text>}

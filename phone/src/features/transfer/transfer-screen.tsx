@@ -29,7 +29,11 @@ export const TransferScreen = observer(function TransferScreen(): ReactNode {
   ].filter(({ data }) => data.length > 0);
 
   return (
-    <Screen title="Transfer" subtitle={transfers.connectedPc ? `With ${transfers.connectedPc.name}` : undefined} isList>
+    <Screen
+      title="Transfer"
+      subtitle={transfers.connectedPc ? `With ${transfers.connectedPc.name}` : 'Not connected'}
+      isList
+    >
       <SectionList
         sections={sections}
         keyExtractor={(id) => id}

@@ -1,1 +1,5 @@
-module.exports = { presets: ['babel-preset-expo'], plugins: [require.resolve('./babel-plugin-inline-icons')] };
+module.exports = {
+  presets: ['babel-preset-expo'],
+  plugins: [require.resolve('./babel-plugin-inline-icons')],
+  env: { production: { plugins: ['react-native-paper/babel'] } },
+};

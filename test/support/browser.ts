@@ -1,5 +1,6 @@
+import axe, { type AxeResults } from 'axe-core';
 import path from 'node:path';
-import { chromium, type Browser } from 'playwright-core';
+import { chromium, type Browser, type Page } from 'playwright-core';
 import which from 'which';
 
 const COMMAND_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable', 'microsoft-edge'];
@@ -26,4 +27,13 @@ function findChromium(): string {
 /** Launches the installed Chromium, Chrome or Edge, headless. `CHROMIUM_PATH` overrides the search. */
 export function launchBrowser(): Promise<Browser> {
   return chromium.launch({ executablePath: findChromium() });
+}
+
+/** Runs axe-core, and describes each element with a serious or critical violation. */
+export async function findSeriousViolations(page: Page): Promise<string[]> {
+  if (await page.evaluate("!('axe' in window)")) await page.evaluate(axe.source);
+  const { violations } = await page.evaluate<AxeResults>('axe.run()');
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
 }

@@ -1,5 +1,6 @@
 import { flushMicrotasks } from '@pc-mouse-control/protocol/testing/fake-scheduler';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { setTimeout as waitForTimeout } from 'node:timers/promises';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../../src/app';
 import type { AppDependencies } from '../../src/ui/app-context';
@@ -13,11 +14,19 @@ const WINDOW_METRICS = {
 };
 const PRESSABLE_ROLES = /^(button|tab|radio|switch)$/;
 
+/** Runs the stores' promises and React Navigation's transition timers, which take up to 48 ms under Jest. */
+function flushUpdates(): Promise<void> {
+  return act(async () => {
+    await flushMicrotasks();
+    await waitForTimeout(60);
+  });
+}
+
 /** Testing Library's side of `ScenarioUser`. */
 export const componentUser: ScenarioUser = {
   async press(name) {
     fireEvent.press(await screen.findByRole(PRESSABLE_ROLES, { name }, { timeout: FIND_TIMEOUT_MS }));
-    await act(flushMicrotasks);
+    await flushUpdates();
   },
   async fill(fieldLabel, text) {
     fireEvent.changeText(await screen.findByLabelText(fieldLabel, {}, { timeout: FIND_TIMEOUT_MS }), text);
@@ -31,7 +40,7 @@ export async function renderApp({ stores, uiPlatform }: AppDependencies): Promis
       <App stores={stores} uiPlatform={uiPlatform} />
     </SafeAreaProvider>,
   );
-  await act(flushMicrotasks);
+  await flushUpdates();
 }
 
 /** Mounts the app under Jest and brings it to the scenario's state. */
@@ -43,7 +52,7 @@ export async function renderScenario(scenario: Omit<Scenario, 'name' | 'expected
   environment.IS_REACT_ACT_ENVIRONMENT = false;
   try {
     await scenario.run?.(phone, componentUser);
-    await act(flushMicrotasks);
+    await flushUpdates();
   } finally {
     environment.IS_REACT_ACT_ENVIRONMENT = true;
   }

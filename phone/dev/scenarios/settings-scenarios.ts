@@ -34,6 +34,7 @@ export const settingsScenarios: Scenario[] = [
     async run({ platform, stores }, user) {
       platform.fileSystem.unavailableDirectoryUris.add('fake://Removed card');
       await stores.settings.updateSettings({ receiveDirectoryUri: 'fake://Removed card' });
+      platform.device.setForeground(true);
       await user.press('Settings');
     },
     expectedTexts: ['No longer available'],

@@ -1,20 +1,26 @@
-import type { Scenario } from './scenario';
+import type { Scenario, ScenarioUser } from './scenario';
+import type { ScenarioPhone } from './scenario-phone';
+
+export async function openSetupScreen(phone: ScenarioPhone, user: ScenarioUser): Promise<void> {
+  await phone.connectPc();
+  await user.press('Set up');
+}
 
 export const setupScenarios: Scenario[] = [
   {
     name: 'setup-service-off',
     platformOptions: { isServiceRunning: false },
-    run: (_phone, user) => user.press('Set up'),
+    run: openSetupScreen,
     expectedTexts: ['not used to collect personal data or for advertising', 'Open Android settings', 'Not now'],
   },
   {
     name: 'setup-restricted',
     platformOptions: { isServiceRunning: false },
-    async run({ platform }, user) {
-      await user.press('Set up');
+    async run(phone, user) {
+      await openSetupScreen(phone, user);
       await user.press('Open Android settings');
-      platform.device.setForeground(false);
-      platform.device.setForeground(true);
+      phone.platform.device.setForeground(false);
+      phone.platform.device.setForeground(true);
     },
     expectedTexts: ['The service is still off', 'Allow restricted settings'],
   },
@@ -22,8 +28,7 @@ export const setupScenarios: Scenario[] = [
     name: 'setup-service-on',
     platformOptions: { isServiceRunning: false, deniedPermissions: ['notifications', 'batteryExemption'] },
     async run(phone, user) {
-      await phone.connectPc();
-      await user.press('Set up');
+      await openSetupScreen(phone, user);
       phone.platform.accessibility.setRunning(true);
       await user.press('Allow notifications');
     },

@@ -2,7 +2,7 @@ import type { Page, ViewportSize } from 'playwright-core';
 import path from 'node:path';
 import { launchBrowser } from '../../../test/support/browser';
 import { startPreviewServer } from './preview-server';
-import { openScenarioPage } from './scenario-page';
+import { openScenarioPage, waitForRender } from './scenario-page';
 
 const DEVICE_SCALE_FACTOR = 2;
 const MAX_FULL_HEIGHT = 4_000;
@@ -64,8 +64,7 @@ async function captureVariant(page: Page, variant: Variant, filePath: string): P
     if (overflowHeight === 0) return;
     await page.setViewportSize({ ...viewport, height: Math.min(viewport.height + overflowHeight, MAX_FULL_HEIGHT) });
   }
-  // React renders the new size and colours within two frames.
-  await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))));
+  await waitForRender(page);
   if (fontScale) await scaleText(page, fontScale);
   await page.screenshot({ path: filePath, animations: 'disabled' });
 }

@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { parseArgs } from 'node:util';
+import { captureWindowScreenshots } from '../../../companion/dev/screenshots/capture-window';
 import { capturePhoneScreenshots } from './capture-phone';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../../screenshots');
@@ -18,6 +19,8 @@ async function captureScreenshots(): Promise<void> {
       includesLayouts: values.layouts,
     });
   }
+  if (pattern === '' || pattern === 'companion')
+    await captureWindowScreenshots(path.join(OUTPUT_DIRECTORY, 'companion'));
   console.log(`Screenshots are in ${OUTPUT_DIRECTORY}`);
 }
 

@@ -41,12 +41,16 @@ async function buildBundle(origin: string): Promise<void> {
 }
 
 /** Serves the dev entry with Expo on loopback, and resolves when its bundle is built. */
-export async function startPreviewServer(): Promise<PreviewServer> {
+export async function startPreviewServer({ watchesFiles = false } = {}): Promise<PreviewServer> {
   const port = await findFreeTcpPort();
   const expo = spawn(
     process.execPath,
     [require.resolve('expo/bin/cli'), 'start', '--web', '--localhost', '--port', String(port)],
-    { cwd: PROJECT_DIRECTORY, env: { ...process.env, ...EXPO_ENVIRONMENT }, stdio: ['ignore', 'ignore', 'inherit'] },
+    {
+      cwd: PROJECT_DIRECTORY,
+      env: { ...process.env, ...EXPO_ENVIRONMENT, CI: String(!watchesFiles) },
+      stdio: ['ignore', 'ignore', 'inherit'],
+    },
   );
   const exit = once(expo, 'exit');
   process.once('exit', () => expo.kill());

@@ -49,6 +49,13 @@ export async function openScenarioPage(browser: Browser, origin: string, deviceS
     async showScenario({ name, expectedTexts }) {
       await page.evaluate((scenarioName) => window.scenarioHost!.runScenario(scenarioName), name);
       for (const text of expectedTexts) await page.getByText(text).filter({ visible: true }).first().waitFor();
+      // The last click would leave a hover state, which a phone does not have.
+      await page.mouse.move(0, 0);
     },
   };
+}
+
+/** React renders a new window size or colour scheme within two frames. */
+export async function waitForRender(page: Page): Promise<void> {
+  await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))));
 }

@@ -20,7 +20,7 @@ async function startDev(): Promise<void> {
 
   console.log('Building the companion and the phone preview. The first run takes a minute or two.');
   const [server, relay] = await Promise.all([
-    startPreviewServer(),
+    startPreviewServer({ watchesFiles: true }),
     startSocketRelay(),
     buildCompanion(bundleDirectory, 'dev'),
   ]);

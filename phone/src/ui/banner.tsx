@@ -31,8 +31,8 @@ export function Banner({ icon, title, message, tone = 'primary', action, seconda
       </View>
       {action && (
         <ButtonRow>
-          {secondaryAction && <Button variant="text" {...secondaryAction} />}
-          <Button {...action} />
+          {secondaryAction && <Button variant={tone === 'error' ? 'alertText' : 'text'} {...secondaryAction} />}
+          <Button variant={tone === 'error' ? 'alert' : 'filled'} {...action} />
         </ButtonRow>
       )}
     </Card>

@@ -7,7 +7,7 @@ import { Text } from './text';
 import { useColors } from './theme';
 import { Touchable } from './touchable';
 
-export type ButtonVariant = 'filled' | 'tonal' | 'outlined' | 'text' | 'destructive';
+export type ButtonVariant = 'filled' | 'tonal' | 'outlined' | 'text' | 'destructive' | 'alert' | 'alertText';
 
 const VARIANT_ROLES: Record<ButtonVariant, { container?: ColorRole; content: ColorRole; border?: ColorRole }> = {
   filled: { container: 'primary', content: 'onPrimary' },
@@ -15,6 +15,9 @@ const VARIANT_ROLES: Record<ButtonVariant, { container?: ColorRole; content: Col
   outlined: { content: 'primary', border: 'outline' },
   text: { content: 'primary' },
   destructive: { container: 'error', content: 'onError' },
+  // For the error container.
+  alert: { container: 'onErrorContainer', content: 'errorContainer' },
+  alertText: { content: 'onErrorContainer' },
 };
 
 export interface Action {
@@ -48,7 +51,7 @@ export function Button(props: ButtonProps): ReactNode {
       contentColor={content}
       style={[
         styles.button,
-        variant === 'text' && styles.textButton,
+        !roles.container && !roles.border && styles.textButton,
         container && { backgroundColor: colors[container] },
         roles.border && { borderWidth: 1, borderColor: colors[isDisabled ? 'outlineVariant' : roles.border] },
         props.style,

@@ -1,7 +1,7 @@
 import { mdiArrowLeft } from '@mdi/js';
 import { SIZES, SPACING } from '@pc-mouse-control/presentation/tokens';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { Text } from './text';
@@ -14,12 +14,14 @@ interface ScreenProps {
   onBack?(): void;
   /** Buttons at the end of the header. */
   actions?: ReactNode;
-  /** Stays at the bottom, above the keyboard. */
+  /** Stays at the bottom, above the keyboard. In a low window it scrolls with the content. */
   footer?: ReactNode;
   /** The child is a virtualized list with `LIST_CONTENT_STYLE` as its `contentContainerStyle`. */
   isList?: boolean;
   children: ReactNode;
 }
+
+const MIN_WINDOW_HEIGHT_FOR_PINNED_FOOTER = 480;
 
 const COLUMN_STYLE: ViewStyle = {
   width: '100%',
@@ -39,6 +41,7 @@ export const LIST_CONTENT_STYLE: ViewStyle = {
 export function Screen({ title, subtitle, onBack, actions, footer, isList, children }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   const backgroundColor = useColors().surface;
+  const isFooterPinned = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_PINNED_FOOTER;
   const padding = {
     paddingTop: insets.top,
     paddingBottom: insets.bottom,
@@ -69,9 +72,10 @@ export function Screen({ title, subtitle, onBack, actions, footer, isList, child
         ) : (
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[LIST_CONTENT_STYLE, styles.content]}>
             {children}
+            {footer && !isFooterPinned && <View style={styles.footer}>{footer}</View>}
           </ScrollView>
         )}
-        {footer && <View style={[COLUMN_STYLE, styles.footer]}>{footer}</View>}
+        {footer && isFooterPinned && <View style={[COLUMN_STYLE, styles.footer, styles.pinnedFooter]}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>
   );
@@ -84,5 +88,6 @@ const styles = StyleSheet.create({
   titles: { flexGrow: 1, flexShrink: 1 },
   headerWithBack: { paddingHorizontal: SPACING.xs },
   content: { gap: SPACING.xl },
-  footer: { gap: SPACING.xs, paddingVertical: SPACING.md },
+  footer: { gap: SPACING.xs },
+  pinnedFooter: { paddingVertical: SPACING.md },
 });

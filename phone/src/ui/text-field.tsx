@@ -36,7 +36,7 @@ export function TextField({ label, helperText, error, style, ...inputProps }: Te
         ]}
       />
       {supportingText !== undefined && (
-        <Text aria-live={error ? 'polite' : 'off'} color={error ? 'error' : 'onSurfaceVariant'}>
+        <Text accessibilityLiveRegion={error ? 'polite' : 'none'} color={error ? 'error' : 'onSurfaceVariant'}>
           {supportingText}
         </Text>
       )}

@@ -1,31 +1,23 @@
 import type { ColorRole } from '@pc-mouse-control/presentation/tokens';
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { TouchableRipple, type TouchableRippleProps } from 'react-native-paper';
 import { useColors } from './theme';
 
-interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
+/** Material's 12% state layer, as the alpha digits of a hex colour. */
+const RIPPLE_ALPHA_HEX = '1F';
+
+interface TouchableProps extends Omit<TouchableRippleProps, 'children'> {
   children: ReactNode;
-  style?: StyleProp<ViewStyle>;
-  /** The colour of the content, which tints the surface while it is pressed. */
+  /** The colour of the content, which tints the ripple. */
   contentColor?: ColorRole;
 }
 
-/** A button, unless `role` says otherwise, with Material's pressed state layer. */
-export function Touchable({ children, style, contentColor = 'onSurface', ...props }: TouchableProps): ReactNode {
-  const backgroundColor = useColors()[contentColor];
+/** A button, unless `role` says otherwise. */
+export function Touchable({ children, contentColor = 'onSurface', ...props }: TouchableProps): ReactNode {
+  const rippleColor = useColors()[contentColor] + RIPPLE_ALPHA_HEX;
   return (
-    <Pressable role="button" {...props} style={[styles.touchable, style]}>
-      {({ pressed }) => (
-        <>
-          {children}
-          {pressed && <View style={[StyleSheet.absoluteFill, styles.stateLayer, { backgroundColor }]} />}
-        </>
-      )}
-    </Pressable>
+    <TouchableRipple role="button" borderless rippleColor={rippleColor} {...props}>
+      <>{children}</>
+    </TouchableRipple>
   );
 }
-
-const styles = StyleSheet.create({
-  touchable: { overflow: 'hidden' },
-  stateLayer: { opacity: 0.12, pointerEvents: 'none' },
-});

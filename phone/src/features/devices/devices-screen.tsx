@@ -14,6 +14,7 @@ import { SectionHeader } from '../../ui/section';
 import { ProblemBanner } from '../diagnostics/problem-banner';
 import { SessionProblem } from '../session/session-problem';
 import { DiscoveryStatusView } from './discovery-status';
+import { FirstPairingCard } from './first-pairing-card';
 import { PcActions } from './pc-actions';
 import { DiscoveredPcRow, PairedPcRow } from './pc-rows';
 import { SessionCard } from './session-card';
@@ -53,7 +54,10 @@ export const DevicesScreen = observer(function DevicesScreen(): ReactNode {
   const [menuPcId, setMenuPcId] = useState<string | null>(null);
   const menuPc = devices.getPc(menuPcId);
   const sessionPc = session.pc;
-  const hasSummary = sessionPc !== null || !setup.isServiceRunning;
+  const isAwaitingFirstPc = devices.pairedPcs.length === 0 && ['searching', 'found'].includes(discovery.status);
+  // Before the first pairing the service has no use, and pairing leads to its setup.
+  const needsService = devices.pairedPcs.length > 0 && !setup.isServiceRunning;
+  const hasSummary = isAwaitingFirstPc || needsService || sessionPc !== null;
   const items = createListItems(
     devices.pairedPcs.filter((pc) => pc !== sessionPc),
     discovery.unpairedPcs,
@@ -104,7 +108,8 @@ export const DevicesScreen = observer(function DevicesScreen(): ReactNode {
         contentContainerStyle={LIST_CONTENT_STYLE}
         ListHeaderComponent={
           <View style={styles.summary}>
-            {!setup.isServiceRunning && <ProblemBanner problem="serviceOff" />}
+            {isAwaitingFirstPc && <FirstPairingCard />}
+            {needsService && <ProblemBanner problem="serviceOff" />}
             {sessionPc && <SessionCard pc={sessionPc} onOpenMenu={() => openMenu(sessionPc)} />}
             <SessionProblem />
           </View>

@@ -1,6 +1,7 @@
-import { RADII, SIZES, SPACING } from '@pc-mouse-control/presentation/tokens';
+import { DURATIONS_MS, RADII, SIZES, SPACING } from '@pc-mouse-control/presentation/tokens';
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { useStores } from '../../ui/app-context';
@@ -21,6 +22,7 @@ const TOAST_CONFIG: ToastConfig = {
 export function ToastHost(): ReactNode {
   const { notices } = useStores();
   const bottomOffset = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
+  const duration = useReducedMotion() ? 0 : DURATIONS_MS.transition;
   useEffect(
     () =>
       notices.events.on('toast', ({ text }) => {
@@ -29,7 +31,15 @@ export function ToastHost(): ReactNode {
       }),
     [notices],
   );
-  return <Toast type="notice" config={TOAST_CONFIG} position="bottom" bottomOffset={bottomOffset} />;
+  return (
+    <Toast
+      type="notice"
+      config={TOAST_CONFIG}
+      position="bottom"
+      bottomOffset={bottomOffset}
+      animationConfig={{ type: 'timing', duration }}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

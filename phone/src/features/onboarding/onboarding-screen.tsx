@@ -25,11 +25,10 @@ export const OnboardingScreen = observer(function OnboardingScreen(): ReactNode 
         <CrossingAnimation width={illustrationWidth} />
         <View style={styles.texts}>
           <Text role="heading" variant="headline" isCentered>
-            Your PC’s mouse, on your phone
+            {'Your PC’s mouse,\non your phone'}
           </Text>
           <Text color="onSurfaceVariant" isCentered>
-            Move the pointer off the edge of your PC’s screen and it appears here, keyboard included. No account, no
-            cloud.
+            Move the pointer off the edge of your PC’s screen and it appears here, keyboard included.
           </Text>
         </View>
       </View>

@@ -1,14 +1,15 @@
+import { mdiMonitor } from '@mdi/js';
 import { ADDRESS_PROBLEM_TEXT } from '@pc-mouse-control/presentation/connection-text';
 import type { AddressProblem } from '@pc-mouse-control/protocol/address';
 import { DEFAULT_SESSION_PORT } from '@pc-mouse-control/protocol/limits';
 import { useState, type ReactNode } from 'react';
 import type { ScreenProps } from '../../navigation/routes';
 import { useStores, useUiPlatform } from '../../ui/app-context';
+import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { CardGroup } from '../../ui/card';
 import { SwitchRow } from '../../ui/row';
 import { Screen } from '../../ui/screen';
-import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 
 export function AddByIpScreen({ navigation }: ScreenProps<'AddByIp'>): ReactNode {
@@ -30,9 +31,7 @@ export function AddByIpScreen({ navigation }: ScreenProps<'AddByIp'>): ReactNode
 
   return (
     <Screen title="Add by IP" onBack={navigation.goBack} footer={<Button label="Continue" onPress={submitAddress} />}>
-      <Text color="onSurfaceVariant">
-        The PC app shows its address below the pairing code. Use it when your PC doesn’t appear by itself.
-      </Text>
+      <Banner icon={mdiMonitor} title="Look at the PC app" message="It shows its address below the pairing code." />
       <TextField
         label="IP address"
         placeholder="192.168.1.20"

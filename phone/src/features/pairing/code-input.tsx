@@ -77,6 +77,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.field,
   },
   groupStart: { marginLeft: SPACING.md },
-  // Screen readers skip a view whose opacity is 0.
-  input: { opacity: 0.01, color: 'transparent' },
+  // Screen readers skip a view whose opacity is 0. With tiny text, every tap puts the caret at the end.
+  input: { opacity: 0.01, fontSize: 1 },
 });

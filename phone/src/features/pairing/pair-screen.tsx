@@ -2,6 +2,7 @@ import { mdiMonitor } from '@mdi/js';
 import { PAIRING_CODE_LENGTH } from '@pc-mouse-control/protocol/limits';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import type { ScreenProps } from '../../navigation/routes';
 import { useStores, useUiPlatform } from '../../ui/app-context';
 import { Button } from '../../ui/button';
@@ -14,6 +15,9 @@ import { CodeInput } from './code-input';
 import { PairingStatus } from './pairing-status';
 import { UnencryptedRefusalView } from './unencrypted-refusal';
 
+/** In a lower window the icon would push the status line behind the keyboard. */
+const MIN_WINDOW_HEIGHT_FOR_ICON = 780;
+
 /** Pairs with `pairing.target`, which the opening screen has set. */
 export const PairScreen = observer(function PairScreen({ navigation }: ScreenProps<'Pair'>): ReactNode {
   const { pairing, setup } = useStores();
@@ -22,6 +26,7 @@ export const PairScreen = observer(function PairScreen({ navigation }: ScreenPro
   // The store forgets the target when the screen starts to close.
   const [pcName] = useState(pairing.target?.name ?? '');
   const { phase, error, replacedPc, unencryptedRefusal } = pairing;
+  const hasIcon = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_ICON;
   const isLocked = pairing.lockoutSeconds > 0;
   const isBusy = phase !== 'enteringCode';
 
@@ -60,7 +65,7 @@ export const PairScreen = observer(function PairScreen({ navigation }: ScreenPro
       }
     >
       <Hero
-        picture={<IconBadge path={mdiMonitor} size={64} />}
+        picture={hasIcon && <IconBadge path={mdiMonitor} size={64} />}
         title={pcName}
         message="Enter the 6-digit code from the PC app. If it shows none, choose “Add device” there."
       />

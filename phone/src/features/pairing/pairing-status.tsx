@@ -32,7 +32,7 @@ export const PairingStatus = observer(function PairingStatus(): ReactNode {
   return (
     <View style={styles.status}>
       <Text
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         variant="rowTitle"
         color={pairing.phase === 'enteringCode' ? 'error' : 'primary'}
         isCentered

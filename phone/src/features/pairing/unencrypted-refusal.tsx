@@ -36,7 +36,7 @@ export function UnencryptedRefusalView({
       <Hero
         picture={picture}
         title="This PC app is not encrypted"
-        message={`Anyone on this network could read what you type or send through ${pcName}. Update its app, or turn on “Allow one unencrypted pairing” in Settings and choose it again.`}
+        message={`Anyone on this network could read what you type or send through ${pcName}. Update its app, or turn on “Allow one unencrypted pairing” under Privacy in Settings and choose it again.`}
       />
       <Button variant="tonal" label="Go to Settings" onPress={() => navigation.popTo('Tabs', { screen: 'Settings' })} />
     </>

@@ -66,7 +66,7 @@ const SessionDetails = observer(function SessionDetails({ pc }: { pc: PairedPc }
             isControlActive={session.getPcState(pc.id) === 'controlling'}
             onChange={(edge) => layout.setEdge(pc.id, edge)}
           />
-          <Text aria-live="polite" variant="action" isCentered>
+          <Text accessibilityLiveRegion="polite" variant="action" isCentered>
             {getCrossingHint(pc.edge)}
           </Text>
         </Card>

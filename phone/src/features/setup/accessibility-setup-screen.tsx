@@ -33,7 +33,7 @@ function RestrictedSettingsCard(): ReactNode {
   const { setup } = useStores();
   return (
     <Card isFeatured color="primaryContainer">
-      <Text role="heading" aria-live="polite" variant="title" color="onPrimaryContainer">
+      <Text role="heading" accessibilityLiveRegion="polite" variant="title" color="onPrimaryContainer">
         The service is still off
       </Text>
       <Text color="onPrimaryContainer">

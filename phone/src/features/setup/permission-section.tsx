@@ -1,8 +1,10 @@
 import { mdiBatteryHeartVariant, mdiBellOutline, mdiCheckCircle } from '@mdi/js';
+import { SPACING } from '@pc-mouse-control/presentation/tokens';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useStores } from '../../ui/app-context';
-import { Button, ButtonRow } from '../../ui/button';
+import { Button } from '../../ui/button';
 import { CardGroup } from '../../ui/card';
 import { Chip, ChipRow } from '../../ui/chip';
 import { Row } from '../../ui/row';
@@ -35,14 +37,13 @@ export const PermissionSection = observer(function PermissionSection(): ReactNod
                 <Chip tone="success" icon={mdiCheckCircle} label="Allowed" />
               </ChipRow>
             ) : (
-              <ButtonRow>
-                <Button
-                  variant="tonal"
-                  label="Allow"
-                  accessibilityLabel={`Allow ${title.toLowerCase()}`}
-                  onPress={() => void setup.requestPermission(name)}
-                />
-              </ButtonRow>
+              <Button
+                variant="tonal"
+                label="Allow"
+                accessibilityLabel={`Allow ${title.toLowerCase()}`}
+                onPress={() => void setup.requestPermission(name)}
+                style={styles.button}
+              />
             )}
           </Row>
         ))}
@@ -50,3 +51,5 @@ export const PermissionSection = observer(function PermissionSection(): ReactNod
     </Section>
   );
 });
+
+const styles = StyleSheet.create({ button: { alignSelf: 'flex-start', marginTop: SPACING.sm } });

@@ -11,6 +11,10 @@ import { runCompanion, type DesktopSetup } from '../src/run-companion';
 import { createFakePlatform } from './fakes/fake-platform';
 import { playInputScript } from './input-script';
 
+/** Uses the fake desktop even where the real one is supported. */
+const FAKE_DESKTOP_FLAG = '--fake-desktop';
+
+const args = process.argv.slice(2);
 const bundleDirectory = import.meta.dirname;
 const homeDirectory = mkdtempSync(path.join(tmpdir(), 'pc-mouse-control-dev-'));
 
@@ -32,6 +36,7 @@ function openFakeDesktop(): DesktopSetup {
 }
 
 async function openDesktop(): Promise<DesktopSetup> {
+  if (args.includes(FAKE_DESKTOP_FLAG)) return openFakeDesktop();
   try {
     const platform = await createPlatform(bundleDirectory);
     // A throwaway companion must not register itself to start at sign-in.
@@ -47,7 +52,7 @@ const exitCode = await runCompanion({
   args: [
     ...['--data-directory', path.join(homeDirectory, 'data')],
     ...['--receive-directory', path.join(homeDirectory, 'Downloads')],
-    ...process.argv.slice(2),
+    ...args.filter((argument) => argument !== FAKE_DESKTOP_FLAG),
     ...['--host', '127.0.0.1', '--no-open'],
   ],
   bundleDirectory,

@@ -11,6 +11,7 @@ import { getFileProblemText, getJoinResultText } from './terminal-text';
 import { sendWindowCommand } from './window/send-window-command';
 
 const PRIVATE_DIRECTORY_MODE = 0o700;
+const SHUTDOWN_TIMEOUT_MS = 10_000;
 
 export type DesktopSetup = Pick<CompanionOptions, 'platform' | 'encoderFileName'>;
 
@@ -37,10 +38,9 @@ async function useRunningInstance(windowUrl: string, platform: CompanionPlatform
   console.log(`Window: ${windowUrl}`);
   if (flags.shouldOpenWindow) await openWindow(platform, windowUrl);
   if (flags.join === null) return;
-  const text = getJoinResultText(
-    flags.join.address,
-    await sendWindowCommand(windowUrl, { type: 'joinPc', ...flags.join }),
-  );
+  const result = await sendWindowCommand(windowUrl, { type: 'joinPc', ...flags.join });
+  const text = getJoinResultText(flags.join.address, result);
+  if (!result.isSuccess) throw new StartupError(text);
   console.log(text);
 }
 
@@ -66,20 +66,27 @@ function reportToTerminal({ services, port, windowUrl }: RunningCompanion, flags
   );
 }
 
-/** Resolves after Quit or a termination signal, and rejects after an uncaught error. Both shut down first. */
-async function serveUntilQuit(options: Omit<CompanionOptions, 'quit'>): Promise<void> {
-  const { flags, platform, dataDirectory } = options;
+/** `requested` resolves after `quit` or a termination signal, and rejects after an uncaught error. */
+function createQuitRequest(): { quit(): void; requested: Promise<void> } {
   let quit!: () => void;
-  const quitRequest = new Promise<void>((resolve, reject) => {
+  const requested = new Promise<void>((resolve, reject) => {
     // Deferred, so that the window receives the result of its command.
     quit = () => void setImmediate(resolve);
-    for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.once(signal, quit);
+    // npm forwards a signal that the terminal has already sent, so a repeat must not interrupt the shutdown.
+    for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, quit);
     process.once('uncaughtException', reject);
-  });
+  }).finally(() => setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS).unref());
+  return { quit, requested };
+}
 
+async function serveUntilQuit(options: Omit<CompanionOptions, 'quit'>): Promise<void> {
+  const { flags, platform, dataDirectory } = options;
+  const { quit, requested: quitRequest } = createQuitRequest();
   const companion = await startCompanion({ ...options, quit });
   const { services, windowUrl } = companion;
-  const unregisterInstance = await registerInstance(dataDirectory, windowUrl);
+  const unregisterInstance = await registerInstance(dataDirectory, windowUrl).catch((error: Error) => {
+    console.error(`Cannot write to ${dataDirectory}, so changes may not be saved: ${error.message}`);
+  });
   const trayActions = { openWindow: () => void openWindow(platform, windowUrl), quit };
   const disconnectTray = platform.tray && connectTray(platform.tray, services, nodeScheduler, trayActions);
   try {
@@ -96,7 +103,7 @@ async function serveUntilQuit(options: Omit<CompanionOptions, 'quit'>): Promise<
   } finally {
     disconnectTray?.();
     await companion.close();
-    await unregisterInstance();
+    await unregisterInstance?.();
   }
 }
 

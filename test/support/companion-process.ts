@@ -64,7 +64,14 @@ export async function launchCompanion(args: string[], options: LaunchOptions = {
   const programPath = await buildCompanionOnce(options.variant);
   if (options.wine) return options.wine.startNode(programPath, args);
 
-  const [command, ...commandArguments] = [...(options.commandPrefix ?? []), process.execPath, programPath, ...args];
+  const desktopArgs = options.variant === 'dev' && options.display === undefined ? ['--fake-desktop'] : [];
+  const [command, ...commandArguments] = [
+    ...(options.commandPrefix ?? []),
+    process.execPath,
+    programPath,
+    ...desktopArgs,
+    ...args,
+  ];
   const desktopVariables = { DISPLAY: options.display, WAYLAND_DISPLAY: undefined, XDG_SESSION_TYPE: undefined };
   const child = spawn(command!, commandArguments, {
     env: { ...process.env, ...desktopVariables, ...options.environment },
@@ -144,14 +151,14 @@ export class CompanionProcess {
 
   /** Returns the code printed last, such as the one that a companion with no device prints at start. */
   async waitForPairingCode(): Promise<string> {
-    return (await this.waitForOutput(/.*Pairing code: (\d{6})/s))[1]!;
+    return (await this.waitForOutput(/.*^Pairing code: (\d{6})/ms))[1]!;
   }
 
   /** Chooses "Add device", and returns the new code. */
   async openPairing(): Promise<string> {
     const outputLength = this.readOutput().length;
     await this.window.runCommand({ type: 'openPairing' });
-    return (await this.waitForOutput(new RegExp(`^.{${outputLength}}.*Pairing code: (\\d{6})`, 's')))[1]!;
+    return (await this.waitForOutput(new RegExp(`^.{${outputLength}}.*^Pairing code: (\\d{6})`, 'ms')))[1]!;
   }
 
   /** Ends the process as a crash would. */

@@ -4,7 +4,7 @@ import { DEFAULT_DISCOVERY_PORT, DEFAULT_SESSION_PORT } from '@pc-mouse-control/
 import { FakeScheduler } from '@pc-mouse-control/protocol/testing/fake-scheduler';
 import { MemorySocket } from '@pc-mouse-control/protocol/testing/memory-socket';
 import { ConnectionError } from '@pc-mouse-control/protocol/transport';
-import type { Address, DatagramNetwork, MessageSocket, TransportSecurity } from '@pc-mouse-control/protocol/transport';
+import type { Address, DatagramSocket, MessageSocket, TransportSecurity } from '@pc-mouse-control/protocol/transport';
 import { createNanoEvents } from 'nanoevents';
 import { randomBytes } from 'node:crypto';
 import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
@@ -16,12 +16,6 @@ import { runWindowCommand } from '../../src/window/window-commands';
 import { createWindowState } from '../../src/window/window-state';
 import { createFakePlatform, type FakePlatform } from '../fakes/fake-platform';
 
-/** Discovery is blocked: datagrams are sent and lost. */
-const silentDatagramNetwork: DatagramNetwork = {
-  openSocket: async () => ({ events: createNanoEvents(), send: async () => undefined, close: () => undefined }),
-  getBroadcastHosts: async () => [],
-};
-
 /** The companion's real services on a fake desktop, reachable through a `MemoryNetwork`. */
 export class MemoryCompanion {
   readonly platform: FakePlatform;
@@ -31,6 +25,8 @@ export class MemoryCompanion {
   services!: Services;
   /** Both ends of every connection that this companion accepted. */
   readonly sockets: MemorySocket[] = [];
+  /** Discovery hears only what a test emits here, and what it sends is lost. */
+  readonly datagramEvents: DatagramSocket['events'] = createNanoEvents();
   isRunning = false;
   localHosts: string[];
 
@@ -52,7 +48,10 @@ export class MemoryCompanion {
       scheduler: this.network.scheduler,
       connector: this.network,
       getRandomBytes: randomBytes,
-      network: silentDatagramNetwork,
+      network: {
+        openSocket: async () => ({ events: this.datagramEvents, send: async () => undefined, close: () => undefined }),
+        getBroadcastHosts: async () => [],
+      },
       discoveryPort: DEFAULT_DISCOVERY_PORT,
       dataDirectory: this.dataDirectory,
       receiveDirectoryOverride: null,

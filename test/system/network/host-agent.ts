@@ -18,7 +18,6 @@ const methods = {
       },
     });
     await phone.stores.settings.updateSettings({ onboardingDone: true });
-    phone.stores.discovery.restartScan();
   },
   pairPhone: (options: PairingOptions) => phone.pairAndConnect(options),
   checkPhoneAgain: () => phone.stores.diagnostics.checkAgain(),

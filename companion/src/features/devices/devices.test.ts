@@ -75,6 +75,25 @@ describe('layout', () => {
   });
 });
 
+test.each([
+  { t: 'deviceInfo', edge: 'top', widthPx: 1, heightPx: 1, isControlAvailable: true },
+  { t: 'clipboardCopy', text: 'pushed' },
+  { t: 'clipboardRequest' },
+  { t: 'viewRequest' },
+  { t: 'text', text: 'pushed' },
+  { t: 'key', code: 'KeyA', text: 'a' },
+])('$t has no effect after a claimed deviceId and before authentication', async (message) => {
+  const previousState = companion.getState();
+  const socket = await network.connect(companion.address, { kind: 'unpinned' });
+  socket.sendText(JSON.stringify({ t: 'authStart', deviceId: 'phone', nonce: '00'.repeat(32), channel: 'session' }));
+  socket.sendText(JSON.stringify(message));
+  await flushMicrotasks();
+  expect(socket).toMatchObject({ isOpen: false });
+  expect(companion.getState()).toEqual(previousState);
+  expect(companion.platform).toMatchObject({ clipboard: { text: '', readCount: 0 }, injector: { actions: [] } });
+  expect(companion.services.transfers.getRows()).toEqual([]);
+});
+
 describe('names', () => {
   test('renaming both ends keeps the pairing', async () => {
     await phone.sendDeviceInfo({ name: 'Work phone' });

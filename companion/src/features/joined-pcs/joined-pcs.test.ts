@@ -121,6 +121,18 @@ describe('a joined PC', () => {
     expect(guest.getState().joinedPcs[0]?.problem).toBe('certificateChanged');
   });
 
+  test('keeps its record when another machine sends a forged hello', async () => {
+    const impostor = await network.addCompanion('Impostor');
+    const previousRecords = guest.services.data.joinedPcs.value;
+    await host.stop();
+    await flushMicrotasks();
+    const hello = { t: 'hello', v: 2, hostId: previousRecords[0]?.hostId, name: 'Forged', port: impostor.address.port };
+    guest.datagramEvents.emit('datagram', JSON.stringify(hello), impostor.address);
+    await flushMicrotasks();
+    expect(guest.getState().joinedPcs).toMatchObject([{ isDiscovered: true, state: 'reconnecting' }]);
+    expect(guest.services.data.joinedPcs.value).toEqual(previousRecords);
+  });
+
   test('can ask for another edge', async () => {
     await guest.runCommand({ type: 'setJoinedEdge', hostId: host.services.data.identity.hostId, edge: 'bottom' });
     expect(host.getState().devices[0]?.placement?.edge).toBe('bottom');

@@ -58,7 +58,7 @@ export class SettingsStore {
   }
 
   async loadAutostart(): Promise<void> {
-    this.isAutostartEnabled = (await this.dependencies.autostart?.isEnabled()) ?? null;
+    this.isAutostartEnabled = (await this.dependencies.autostart?.isEnabled().catch(() => false)) ?? null;
     this.events.emit('change');
   }
 

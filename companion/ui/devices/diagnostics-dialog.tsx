@@ -73,7 +73,7 @@ export function HostProblemBanner({ problem }: { problem: HostProblem }): ReactN
     <Banner icon={mdiAlertCircleOutline} tone="error" title={title} message={advice}>
       {(problem === 'publicProfile' || problem === 'blockRule') && (
         <Button variant="outlined" onClick={() => runCommand({ type: 'openFirewallSettings', problem })}>
-          Open Windows settings
+          Open settings
         </Button>
       )}
     </Banner>

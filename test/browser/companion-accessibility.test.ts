@@ -1,7 +1,6 @@
-import axe from 'axe-core';
 import { buildScenarioWindow, openScenario } from '../../companion/dev/screenshots/capture-window';
 import { WINDOW_SCENARIOS } from '../../companion/dev/screenshots/window-scenarios';
-import { launchBrowser } from '../support/browser';
+import { findSeriousViolations, launchBrowser } from '../support/browser';
 
 let browser;
 
@@ -15,11 +14,8 @@ afterAll(() => browser.close());
 describe.each(['light', 'dark'])('%s', (colorScheme) => {
   test.each(WINDOW_SCENARIOS)('$name has no serious accessibility violation', async (scenario) => {
     const page = await openScenario(browser, scenario, colorScheme);
-    await page.evaluate(axe.source);
-    const { violations } = await page.evaluate('axe.run()');
+    const violations = await findSeriousViolations(page);
     await page.close();
-
-    const seriousViolations = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-    expect(seriousViolations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))).toEqual([]);
+    expect(violations).toEqual([]);
   });
 });

@@ -68,6 +68,18 @@ test('discovery works while another program holds the listen port', async () => 
   await waitUntil(() => expect(client.getPcs()).toHaveLength(1));
 });
 
+test('a restart binds the listen port again', async () => {
+  const socket = await network.openSocket(probePort);
+  cleanups.push(() => socket.close());
+  const sourcePorts = [];
+  socket.events.on('datagram', (_text, source) => sourcePorts.push(source.port));
+  client.start();
+  await waitUntil(() => expect(sourcePorts).toHaveLength(1));
+  client.stop();
+  client.start();
+  await waitUntil(() => expect(sourcePorts).toEqual([listenPort, listenPort]));
+});
+
 test('malformed datagrams are ignored', async () => {
   const socket = await network.openSocket(probePort);
   cleanups.push(() => socket.close());

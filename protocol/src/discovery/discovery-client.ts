@@ -44,6 +44,8 @@ export class DiscoveryClient {
   failureReason: ConnectionFailureReason | null = null;
   private readonly pcsByHostId = new Map<string, DiscoveredPc>();
   private socket: Promise<DatagramSocket> | null = null;
+  /** Resolves once the previous socket has released `listenPort`. */
+  private socketClosure: Promise<void> | undefined;
   private cancelInterval: CancelTimer | null = null;
 
   constructor(private readonly options: DiscoveryClientOptions) {}
@@ -65,10 +67,12 @@ export class DiscoveryClient {
   stop(): void {
     this.cancelInterval?.();
     this.cancelInterval = null;
-    void this.socket?.then(
-      (socket) => socket.close(),
-      () => undefined,
-    );
+    if (this.socket !== null) {
+      this.socketClosure = this.socket.then(
+        (socket) => socket.close(),
+        () => undefined,
+      );
+    }
     this.socket = null;
     this.failureReason = null;
     this.pcsByHostId.clear();
@@ -77,6 +81,7 @@ export class DiscoveryClient {
 
   private async openSocket(): Promise<DatagramSocket> {
     const { network, scheduler, listenPort } = this.options;
+    await this.socketClosure;
     // Replies to probes reach any port, so another program on `listenPort` does not prevent discovery.
     const socket = await network.openSocket(listenPort).catch(() => network.openSocket(0));
     subscribeToDiscoveryMessages(socket, (message, source) => {

@@ -1,5 +1,5 @@
 import { setTimeout as waitForTimeout } from 'node:timers/promises';
-import { clickPromptButton } from '../../support/prompt-buttons';
+import { clickPromptButton } from './support/prompt-buttons';
 import { waitUntil } from '../../support/wait-until';
 import { startPlatform, stopPlatform } from './support/platform-fixture';
 

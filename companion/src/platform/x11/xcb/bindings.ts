@@ -1,5 +1,5 @@
 import koffi from 'koffi';
-import { createLazyValue, loadLibrary, type Pointer } from '../native-library';
+import { createLazyValue, loadLibrary, type NativeFunction, type Pointer } from '../native-library';
 
 // A request function returns a cookie: a struct of one `unsigned int`, which 64-bit ABIs return like the integer.
 
@@ -14,7 +14,8 @@ export const loadLibc = createLazyValue(() => {
 
 export const loadXcb = createLazyValue(() => {
   const bind = loadLibrary('libxcb.so.1', 'libxcb1');
-  const bindRequest = (name: string, parameters: string) => bind<number>(`uint xcb_${name}(void *c, ${parameters})`);
+  const bindRequest = (name: string, parameters: string): NativeFunction<number> =>
+    bind<number>(`uint xcb_${name}(void *c, ${parameters})`);
   const screenIterator = koffi.struct({ data: 'void *', rem: 'int', index: 'int' });
   const protocolRequest = koffi.struct({ count: 'size_t', ext: 'void *', opcode: 'uint8', isvoid: 'uint8' });
   return {

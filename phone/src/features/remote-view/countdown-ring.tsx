@@ -6,7 +6,7 @@ import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { useColors } from '../../ui/theme';
 
-const SIZE = 176;
+const SIZE = 152;
 const STROKE_WIDTH = 10;
 const RADIUS = (SIZE - STROKE_WIDTH) / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;

@@ -10,7 +10,7 @@ import {
 } from '@mdi/js';
 import { SPACING } from '@pc-mouse-control/presentation/tokens';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { IconBadge } from '../../ui/icon';
@@ -22,6 +22,8 @@ interface Gesture {
   action: string;
   gesture: string;
 }
+
+const GESTURE_WIDTH_DP = 134;
 
 const COMMON_GESTURES: Gesture[] = [
   { icon: mdiGestureTapHold, action: 'Right click', gesture: 'Hold, then lift' },
@@ -58,6 +60,7 @@ const GUIDES: Record<ViewMode, { title: string; gestures: Gesture[] }> = {
 
 export function GestureGuide({ mode, onDismiss }: { mode: ViewMode; onDismiss(): void }): ReactNode {
   const { title, gestures } = GUIDES[mode];
+  const flexBasis = GESTURE_WIDTH_DP * useWindowDimensions().fontScale;
   return (
     <Card isFeatured style={styles.card}>
       <View style={styles.header}>
@@ -68,7 +71,7 @@ export function GestureGuide({ mode, onDismiss }: { mode: ViewMode; onDismiss():
       </View>
       <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.grid}>
         {gestures.map(({ icon, action, gesture }) => (
-          <View key={action} style={styles.gesture}>
+          <View key={action} style={[styles.gesture, { flexBasis }]}>
             <IconBadge path={icon} />
             <View style={styles.texts}>
               <Text variant="action">{action}</Text>
@@ -87,6 +90,6 @@ const styles = StyleSheet.create({
   card: { width: '100%', maxWidth: 560, flexShrink: 1, paddingTop: SPACING.xs, gap: SPACING.xs },
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md },
-  gesture: { flexGrow: 1, flexBasis: '33.4%', flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  gesture: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   texts: { flex: 1 },
 });

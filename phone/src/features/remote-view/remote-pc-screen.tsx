@@ -1,5 +1,4 @@
 import { mdiAlertCircleOutline, mdiInformationOutline, mdiMonitorShare } from '@mdi/js';
-import { SPACING } from '@pc-mouse-control/presentation/tokens';
 import { VIEW_APPROVAL_TIMEOUT_MS } from '@pc-mouse-control/protocol/limits';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
@@ -33,33 +32,25 @@ const END_TEXT: Record<ViewEndReason, { title: string; message: string }> = {
   connectionLost: { title: 'The connection was lost', message: 'Request control again once the PC is connected.' },
 };
 
-const PendingRequest = observer(function PendingRequest({ pcName }: { pcName: string }): ReactNode {
-  const { remoteView } = useStores();
+const MainAction = observer(function MainAction(): ReactNode {
+  const { remoteView, session } = useStores();
+  const navigation = useAppNavigation();
+  if (remoteView.approval === 'pending')
+    return <Button variant="outlined" label="Cancel" onPress={() => remoteView.stopView()} />;
+  if (session.isConnected)
+    return <Button icon={mdiMonitorShare} label="Request control" onPress={() => remoteView.requestControl()} />;
   return (
-    <View style={styles.pending}>
-      <Hero
-        picture={
-          <CountdownRing
-            remainingSeconds={remoteView.remainingSeconds}
-            totalSeconds={VIEW_APPROVAL_TIMEOUT_MS / 1000}
-          />
-        }
-        title="Waiting for PC approval"
-        message={`Choose Allow on ${pcName}.`}
-      />
-      <Button variant="outlined" label="Cancel" onPress={() => remoteView.stopView()} style={styles.cancel} />
-    </View>
+    <Button variant="tonal" label="Go to Devices" onPress={() => navigation.navigate('Tabs', { screen: 'Devices' })} />
   );
 });
 
 export const RemotePcScreen = observer(function RemotePcScreen(): ReactNode {
   const { remoteView, session } = useStores();
-  const navigation = useAppNavigation();
-  const { approval, endReason } = remoteView;
-  const pcName = session.pc === null ? 'your PC' : getDisplayName(session.pc);
+  const { approval, endReason, remainingSeconds } = remoteView;
+  const pcName = session.pc === null ? null : getDisplayName(session.pc);
 
   return (
-    <Screen title="Remote PC">
+    <Screen title="Remote PC" footer={<MainAction />}>
       {endReason !== null && (
         <Banner
           icon={endReason === 'stoppedOnPc' ? mdiInformationOutline : mdiAlertCircleOutline}
@@ -68,33 +59,30 @@ export const RemotePcScreen = observer(function RemotePcScreen(): ReactNode {
         />
       )}
       {approval === 'pending' ? (
-        <PendingRequest pcName={pcName} />
+        <View style={styles.pending}>
+          <Hero
+            picture={
+              <CountdownRing remainingSeconds={remainingSeconds} totalSeconds={VIEW_APPROVAL_TIMEOUT_MS / 1000} />
+            }
+            title="Waiting for PC approval"
+            message={`Choose Allow on ${pcName}.`}
+          />
+        </View>
       ) : session.isConnected ? (
         <EmptyState
           illustration="remoteView"
           title={`Use ${pcName} from here`}
           message="See its screen, hear its sound and use its mouse and keyboard. The PC asks for approval every time."
-        >
-          <Button icon={mdiMonitorShare} label="Request control" onPress={() => remoteView.requestControl()} />
-        </EmptyState>
+        />
       ) : (
         <EmptyState
           illustration="remoteView"
-          title={session.pc === null ? 'No PC connected' : `${pcName} isn’t connected`}
-          message="Connect a PC to see its screen and control it from this phone."
-        >
-          <Button
-            variant="tonal"
-            label="Go to Devices"
-            onPress={() => navigation.navigate('Tabs', { screen: 'Devices' })}
-          />
-        </EmptyState>
+          title={pcName === null ? 'No PC connected' : `${pcName} isn’t connected`}
+          message="Connect a PC to see and control its screen."
+        />
       )}
     </Screen>
   );
 });
 
-const styles = StyleSheet.create({
-  pending: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xl },
-  cancel: { alignSelf: 'center' },
-});
+const styles = StyleSheet.create({ pending: { flexGrow: 1, justifyContent: 'center' } });

@@ -12,11 +12,15 @@ const WINDOW_METRICS = {
   insets: { top: 0, right: 0, bottom: 0, left: 0 },
 };
 
+afterEach(() => jest.useRealTimers());
+
 test('8,000 moves a second for 10 s end at the exact position, with no growing queue and no React render', async () => {
   const phone = await startControlledPhone();
   const { accessibility } = phone.platform;
   const { socket } = phone.pcSession.channel;
   await phone.stores.settings.updateSettings({ onboardingDone: true });
+  // Lists and animations render on global timers of their own, which must not fire during the moves.
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
   const onRender = jest.fn();
   render(
     <SafeAreaProvider initialMetrics={WINDOW_METRICS}>
@@ -28,7 +32,6 @@ test('8,000 moves a second for 10 s end at the exact position, with no growing q
   // Lets the first search for PCs end, which changes the screen.
   await act(() => phone.advanceTime(5_000));
   await phone.sendFromPc({ t: 'button', b: 'left', down: true });
-  expect(onRender).toHaveBeenCalled();
   onRender.mockClear();
 
   const expectedPosition = { ...accessibility.cursor };
@@ -55,4 +58,8 @@ test('8,000 moves a second for 10 s end at the exact position, with no growing q
   // The drag has caught up two frames after the last move.
   expect(accessibility.touches).toMatchObject([{ kind: 'swipe', end: { x: 540, y: 1825 } }]);
   expect(onRender).not.toHaveBeenCalled();
+
+  // The profiler does see a change of state.
+  await act(() => phone.sendFromPc({ t: 'edgeLeave' }));
+  expect(onRender).toHaveBeenCalled();
 });

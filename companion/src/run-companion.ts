@@ -8,7 +8,7 @@ import { startCompanion, type CompanionOptions, type RunningCompanion } from './
 import { StartupError } from './startup-error';
 import { StorageError } from './storage/stored-file';
 import { getFileProblemText, getJoinResultText } from './terminal-text';
-import { sendWindowCommand } from './window/send-window-command';
+import { requestLaunchUrl, sendWindowCommand } from './window/send-window-command';
 
 const PRIVATE_DIRECTORY_MODE = 0o700;
 const SHUTDOWN_TIMEOUT_MS = 10_000;
@@ -28,8 +28,8 @@ async function createDirectory(directory: string, mode?: number): Promise<void> 
 }
 
 function openWindow(platform: CompanionPlatform, windowUrl: string): Promise<void> {
-  return platform.shell
-    .openWindow(windowUrl)
+  return requestLaunchUrl(windowUrl)
+    .then((launchUrl) => platform.shell.openWindow(launchUrl))
     .catch(() => console.error('No browser could be started. Open the Window address in your browser.'));
 }
 

@@ -25,6 +25,8 @@ export const STATE_PATH = 'api/state';
 export const COMMAND_PATH = 'api/command';
 /** POST the whole file to this path plus its key, after an `uploadRequest` for that key. */
 export const UPLOAD_PATH_PREFIX = 'api/uploads/';
+/** POST; the response is a JSON string, a URL that redirects to the window once and does not contain the token. */
+export const LAUNCH_URL_PATH = 'api/launch-url';
 
 export interface WindowDevice {
   deviceId: string;

@@ -5,7 +5,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { text as readText } from 'node:stream/consumers';
 import { WebSocket } from 'ws';
-import { sendWindowCommand } from './send-window-command';
+import { requestLaunchUrl, sendWindowCommand } from './send-window-command';
 import { COMMAND_PATH, STATE_PATH, UPLOAD_PATH_PREFIX } from './window-api';
 import { MAX_COMMAND_BYTES, startWindowServer, type WindowServer } from './window-server';
 
@@ -52,6 +52,13 @@ test('the page is served with a policy that allows only its own files', async ()
   const { body, headers } = await sendRequest('GET', url.pathname);
   expect(body).toBe('<title>Window</title>');
   expect(headers['content-security-policy']).toMatch(/default-src 'self'.*frame-ancestors 'none'/);
+});
+
+test('a launch URL leads to the window once', async () => {
+  const { pathname } = new URL(await requestLaunchUrl(server.url));
+  expect(pathname).not.toContain(url.pathname);
+  expect((await sendRequest('GET', pathname)).headers.location).toBe(url.pathname);
+  expect((await sendRequest('GET', pathname)).statusCode).toBe(403);
 });
 
 test('the window can send a command, upload a file and open its WebSocket', async () => {

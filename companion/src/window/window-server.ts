@@ -7,10 +7,11 @@ import type { AddressInfo } from 'node:net';
 import path from 'node:path';
 import { text as readText } from 'node:stream/consumers';
 import { WebSocketServer, type WebSocket } from 'ws';
-import { COMMAND_PATH, STATE_PATH, UPLOAD_PATH_PREFIX, type CommandResult } from './window-api';
+import { COMMAND_PATH, LAUNCH_URL_PATH, STATE_PATH, UPLOAD_PATH_PREFIX, type CommandResult } from './window-api';
 
 const WINDOW_HOST = '127.0.0.1';
 const TOKEN_BYTES = 24;
+const LAUNCH_URL_LIFETIME_MS = 60_000;
 export const MAX_COMMAND_BYTES = 4 * 1024 * 1024;
 /** The window sends nothing over its WebSocket. */
 const MAX_WEB_SOCKET_PAYLOAD_BYTES = 128;
@@ -66,6 +67,10 @@ function sendStatus(response: ServerResponse, statusCode: number): void {
   response.writeHead(statusCode, response.req.complete ? {} : { Connection: 'close' }).end();
 }
 
+function sendJson(response: ServerResponse, value: unknown): void {
+  response.writeHead(200, { 'Content-Type': 'application/json' }).end(JSON.stringify(value));
+}
+
 async function serveFile(uiDirectory: string, fileName: string, response: ServerResponse): Promise<void> {
   const contentType = /^[\w-]+\.\w+$/.test(fileName) ? CONTENT_TYPES.get(path.extname(fileName)) : undefined;
   const content = contentType && (await readFile(path.join(uiDirectory, fileName)).catch(() => undefined));
@@ -83,19 +88,28 @@ async function serveRequest(options: WindowServerOptions, route: string, respons
   }
   if (route !== COMMAND_PATH) return sendStatus(response, 404);
   if (Number(request.headers['content-length'] ?? Infinity) > MAX_COMMAND_BYTES) return sendStatus(response, 413);
-  const result = await options.runCommand(parseJson(await readText(request)));
-  response.writeHead(200, { 'Content-Type': 'application/json' }).end(JSON.stringify(result));
+  sendJson(response, await options.runCommand(parseJson(await readText(request))));
 }
 
 /** Serves the window on a free loopback port. */
 export async function startWindowServer(options: WindowServerOptions): Promise<WindowServer> {
   const token = randomBytes(TOKEN_BYTES).toString('hex');
   const webSocketServer = new WebSocketServer({ noServer: true, maxPayload: MAX_WEB_SOCKET_PAYLOAD_BYTES });
+  const launchPaths = new Set<string>();
+  const getOrigin = (): string => `http://${WINDOW_HOST}:${(server.address() as AddressInfo).port}`;
+  const createLaunchUrl = (): string => {
+    const launchPath = `/launch-${randomBytes(TOKEN_BYTES).toString('hex')}`;
+    launchPaths.add(launchPath);
+    setTimeout(() => launchPaths.delete(launchPath), LAUNCH_URL_LIFETIME_MS).unref();
+    return getOrigin() + launchPath;
+  };
   // An upload lasts as long as its transfer.
   const server = http.createServer({ requestTimeout: 0 }, (request, response) => {
     response.setHeaders(SECURITY_HEADERS);
+    if (launchPaths.delete(request.url ?? '')) return void response.writeHead(303, { Location: `/${token}/` }).end();
     const route = authorizeRequest(request, token);
     if (route === null) return sendStatus(response, 403);
+    if (route === LAUNCH_URL_PATH && request.method === 'POST') return sendJson(response, createLaunchUrl());
     serveRequest(options, route, response).catch(() => response.destroy());
   });
   server.on('upgrade', (request, socket, head) => {
@@ -108,7 +122,7 @@ export async function startWindowServer(options: WindowServerOptions): Promise<W
 
   await once(server.listen(0, WINDOW_HOST), 'listening');
   return {
-    url: `http://${WINDOW_HOST}:${(server.address() as AddressInfo).port}/${token}/`,
+    url: `${getOrigin()}/${token}/`,
     close: () =>
       new Promise((resolve) => {
         server.close(() => resolve());

@@ -1,5 +1,5 @@
 import { startPreviewServer } from '../../phone/dev/scripts/preview-server';
-import { openScenarioPage, waitForRender } from '../../phone/dev/scripts/scenario-page';
+import { openScenarioPage, setAppearance } from '../../phone/dev/scripts/scenario-page';
 import { findSeriousViolations, launchBrowser } from '../support/browser';
 
 const TIMEOUT_MS = 900_000;
@@ -33,14 +33,13 @@ test(
   'no scenario has a serious accessibility violation, an unreachable control or a console error at 320 dp',
   async () => {
     const { page, scenarios, errors, showScenario } = scenarioPage;
-    await page.setViewportSize(SMALL_VIEWPORT);
+    await setAppearance(page, 'light', SMALL_VIEWPORT);
     const problems = [];
     for (const scenario of scenarios) {
       await showScenario(scenario);
       const scenarioProblems = await findUnreachableControls(page);
       for (const colorScheme of ['dark', 'light']) {
-        await page.emulateMedia({ colorScheme });
-        await waitForRender(page);
+        await setAppearance(page, colorScheme, SMALL_VIEWPORT);
         scenarioProblems.push(...(await findSeriousViolations(page)));
       }
       problems.push(

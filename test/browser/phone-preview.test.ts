@@ -20,10 +20,7 @@ function waitForOutput(pattern, timeoutMs) {
 }
 
 beforeAll(async () => {
-  // Without a display the companion uses its fake desktop, whose input script Enter replays.
-  devProcess = spawn(process.execPath, ['--import', 'tsx', DEV_SCRIPT_PATH], {
-    env: { ...process.env, DISPLAY: undefined },
-  });
+  devProcess = spawn(process.execPath, ['--import', 'tsx', DEV_SCRIPT_PATH, '--fake-desktop']);
   for (const stream of [devProcess.stdout, devProcess.stderr]) stream.on('data', (text) => (output += text));
   await waitForOutput(/Window: (\S+)/, TIMEOUT_MS);
   browser = await launchBrowser();

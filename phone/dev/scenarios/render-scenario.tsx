@@ -47,14 +47,9 @@ export async function renderApp({ stores, uiPlatform }: AppDependencies): Promis
 export async function renderScenario(scenario: Omit<Scenario, 'name' | 'expectedTexts'>): Promise<ScenarioPhone> {
   const phone = await ScenarioPhone.start(scenario);
   await renderApp(phone);
-  // A scenario changes stores and waits for the screen in turn, which one `act` scope would block.
-  const environment = globalThis as { IS_REACT_ACT_ENVIRONMENT?: boolean };
-  environment.IS_REACT_ACT_ENVIRONMENT = false;
-  try {
-    await scenario.run?.(phone, componentUser);
-    await flushUpdates();
-  } finally {
-    environment.IS_REACT_ACT_ENVIRONMENT = true;
-  }
+  // Stores and animation timers update the screen while a scenario waits for it, which an `act` scope would block.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+  await scenario.run?.(phone, componentUser);
+  await flushUpdates();
   return phone;
 }

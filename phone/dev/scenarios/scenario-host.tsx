@@ -1,9 +1,9 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { Text } from 'react-native';
+import { Text, useColorScheme, useWindowDimensions } from 'react-native';
 import { App } from '../../src/app';
 import { ALL_SCENARIOS } from './all-scenarios';
 import type { ScenarioUser } from './scenario';
-import './scenario-bridge';
+import { formatAppearance } from './scenario-bridge';
 import { ScenarioPhone } from './scenario-phone';
 
 const browserUser: ScenarioUser = {
@@ -20,6 +20,8 @@ interface MountedScenario {
 /** Mounts a new app for each scenario that the browser driver asks for. */
 export function ScenarioHost(): ReactNode {
   const [mounted, setMounted] = useState<MountedScenario | null>(null);
+  const appearance = formatAppearance(useColorScheme(), useWindowDimensions());
+  useEffect(() => void (window.renderedAppearance = appearance), [appearance]);
   useEffect(() => mounted?.onMount(), [mounted]);
   useEffect(() => {
     let runIndex = 0;

@@ -1,5 +1,4 @@
-import type { FakePlatformOptions } from '../fakes/fake-platform';
-import type { ScenarioPhone } from './scenario-phone';
+import type { ScenarioPhone, ScenarioPhoneOptions } from './scenario-phone';
 
 /** Finds controls by accessible name, and waits until they exist. A string must equal the whole name. */
 export interface ScenarioUser {
@@ -9,12 +8,9 @@ export interface ScenarioUser {
 }
 
 /** One state of the app. Component tests, screenshots and the accessibility check all run the same scenarios. */
-export interface Scenario {
+export interface Scenario extends ScenarioPhoneOptions {
   /** Unique and kebab-case, starting with the feature. It is the screenshot's file name. */
   name: string;
-  /** The app otherwise starts on Devices, with onboarding done, the service on and no PC paired. */
-  isFirstLaunch?: boolean;
-  platformOptions?: Omit<FakePlatformOptions, 'scheduler' | 'connector'>;
   /** Brings the mounted app to the state. */
   run?(phone: ScenarioPhone, user: ScenarioUser): Promise<void>;
   /** Each must be part of a visible text afterwards. */

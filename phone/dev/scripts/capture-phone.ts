@@ -2,7 +2,7 @@ import type { Page, ViewportSize } from 'playwright-core';
 import path from 'node:path';
 import { launchBrowser } from '../../../test/support/browser';
 import { startPreviewServer } from './preview-server';
-import { openScenarioPage, waitForRender } from './scenario-page';
+import { openScenarioPage, setAppearance } from './scenario-page';
 
 const DEVICE_SCALE_FACTOR = 2;
 const MAX_FULL_HEIGHT = 4_000;
@@ -57,16 +57,18 @@ function measureOverflowHeight(page: Page): Promise<number> {
 
 async function captureVariant(page: Page, variant: Variant, filePath: string): Promise<void> {
   const { viewport, colorScheme, fontScale, isFullHeight } = variant;
-  await page.emulateMedia({ colorScheme });
-  await page.setViewportSize(viewport);
+  await setAppearance(page, colorScheme, viewport);
   if (isFullHeight) {
     const overflowHeight = await measureOverflowHeight(page);
     if (overflowHeight === 0) return;
-    await page.setViewportSize({ ...viewport, height: Math.min(viewport.height + overflowHeight, MAX_FULL_HEIGHT) });
+    await setAppearance(page, colorScheme, {
+      ...viewport,
+      height: Math.min(viewport.height + overflowHeight, MAX_FULL_HEIGHT),
+    });
   }
-  await waitForRender(page);
+
   if (fontScale) await scaleText(page, fontScale);
-  await page.screenshot({ path: filePath, animations: 'disabled' });
+  await page.screenshot({ path: filePath });
 }
 
 export interface PhoneCaptureOptions {
@@ -88,7 +90,7 @@ export async function capturePhoneScreenshots(options: PhoneCaptureOptions): Pro
     );
     for (const scenario of scenarios.filter(({ name }) => options.namePattern.test(name))) {
       console.log(scenario.name);
-      await page.setViewportSize(PHONE_VIEWPORT);
+      await setAppearance(page, 'light', PHONE_VIEWPORT);
       await showScenario(scenario);
       for (const variant of variants) {
         await captureVariant(page, variant, path.join(options.outputDirectory, variant.name, `${scenario.name}.png`));

@@ -49,9 +49,11 @@ export async function startPreviewServer({ watchesFiles = false } = {}): Promise
     {
       cwd: PROJECT_DIRECTORY,
       env: { ...process.env, ...EXPO_ENVIRONMENT, CI: String(!watchesFiles) },
-      stdio: ['ignore', 'ignore', 'inherit'],
+      stdio: ['ignore', 'ignore', 'pipe'],
     },
   );
+  let errorOutput = '';
+  expo.stderr.on('data', (text) => (errorOutput += text));
   const exit = once(expo, 'exit');
   process.once('exit', () => expo.kill());
   const stop = async (): Promise<void> => {
@@ -62,7 +64,7 @@ export async function startPreviewServer({ watchesFiles = false } = {}): Promise
   try {
     await Promise.race([
       buildBundle(origin),
-      exit.then(([exitCode]) => Promise.reject(new Error(`expo exited with code ${exitCode}`))),
+      exit.then(([exitCode]) => Promise.reject(new Error(`expo exited with code ${exitCode}: ${errorOutput}`))),
     ]);
   } catch (error) {
     await stop();

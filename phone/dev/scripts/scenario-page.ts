@@ -1,6 +1,7 @@
+import type { ColorScheme } from '@pc-mouse-control/presentation/tokens';
 import { FakeScheduler } from '@pc-mouse-control/protocol/testing/fake-scheduler';
-import type { Browser, Locator, Page } from 'playwright-core';
-import type { NamePattern, ScenarioSummary } from '../scenarios/scenario-bridge';
+import type { Browser, Locator, Page, ViewportSize } from 'playwright-core';
+import { formatAppearance, type NamePattern, type ScenarioSummary } from '../scenarios/scenario-bridge';
 
 const LOAD_TIMEOUT_MS = 180_000;
 const SYSTEM_BAR_INSETS = { top: 24, bottom: 16 };
@@ -40,6 +41,8 @@ export async function openScenarioPage(browser: Browser, origin: string, deviceS
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: SYSTEM_BAR_INSETS });
   await page.goto(origin, { timeout: LOAD_TIMEOUT_MS });
+  // Paper fades a button's colour on the web, even under reduced motion.
+  await page.addStyleTag({ content: '* { transition: none !important }' });
   const scenarios = await page.waitForFunction(() => window.scenarioHost?.scenarios);
 
   return {
@@ -55,7 +58,10 @@ export async function openScenarioPage(browser: Browser, origin: string, deviceS
   };
 }
 
-/** React renders a new window size or colour scheme within two frames. */
-export async function waitForRender(page: Page): Promise<void> {
-  await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))));
+/** Resolves when the app has rendered with `colorScheme` and `viewport`. */
+export async function setAppearance(page: Page, colorScheme: ColorScheme, viewport: ViewportSize): Promise<void> {
+  await page.emulateMedia({ colorScheme });
+  await page.setViewportSize(viewport);
+  const appearance = formatAppearance(colorScheme, viewport);
+  await page.waitForFunction((expected) => window.renderedAppearance === expected, appearance);
 }

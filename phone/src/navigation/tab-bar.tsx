@@ -40,36 +40,37 @@ export function TabBar({
         const indicatorStyle = { opacity: isSelected ? 1 : 0, transform: [{ scaleX: isSelected ? 1 : 0.5 }] };
         const iconColor = isSelected ? colors.onPrimaryContainer : colors.onSurfaceVariant;
         return (
-          <Touchable
-            key={route.key}
-            role="tab"
-            aria-label={title}
-            aria-selected={isSelected}
-            onPress={() => navigation.navigate(route.name)}
-            style={[styles.tab, !isRail && styles.barTab]}
-          >
-            <View style={styles.iconArea}>
-              <Animated.View
-                style={[styles.indicator, { backgroundColor: colors.primaryContainer }, indicatorStyle, transition]}
-              />
-              {tabBarIcon?.({ focused: isSelected, color: iconColor, size: ICON_SIZE })}
-              {tabBarBadge !== undefined && (
-                <View style={[styles.badge, { backgroundColor: colors.primary }]}>
-                  <Text variant="label" color="onPrimary" allowFontScaling={false} numberOfLines={1}>
-                    {tabBarBadge}
-                  </Text>
-                </View>
-              )}
-            </View>
-            <Text
-              variant="label"
-              color={isSelected ? 'onSurface' : 'onSurfaceVariant'}
-              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
-              numberOfLines={1}
+          <View key={route.key} style={!isRail && styles.barTab}>
+            <Touchable
+              role="tab"
+              accessibilityHint={tabBarBadge === undefined ? undefined : `${tabBarBadge} in progress`}
+              aria-selected={isSelected}
+              onPress={() => navigation.navigate(route.name)}
+              style={styles.tab}
             >
-              {title}
-            </Text>
-          </Touchable>
+              <View style={styles.iconArea}>
+                <Animated.View
+                  style={[styles.indicator, { backgroundColor: colors.primaryContainer }, indicatorStyle, transition]}
+                />
+                {tabBarIcon?.({ focused: isSelected, color: iconColor, size: ICON_SIZE })}
+              </View>
+              <Text
+                variant="label"
+                color={isSelected ? 'onSurface' : 'onSurfaceVariant'}
+                maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+                numberOfLines={1}
+              >
+                {title}
+              </Text>
+            </Touchable>
+            {tabBarBadge !== undefined && (
+              <View aria-hidden style={[styles.badge, { backgroundColor: colors.primary }]}>
+                <Text variant="label" color="onPrimary" allowFontScaling={false} numberOfLines={1}>
+                  {tabBarBadge}
+                </Text>
+              </View>
+            )}
+          </View>
         );
       })}
     </View>
@@ -81,7 +82,7 @@ const styles = StyleSheet.create({
   rail: { justifyContent: 'center' },
   tab: {
     minHeight: SIZES.touchTarget,
-    flexShrink: 1,
+
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
@@ -93,8 +94,10 @@ const styles = StyleSheet.create({
   indicator: { position: 'absolute', width: '100%', height: '100%', borderRadius: RADII.card },
   badge: {
     position: 'absolute',
-    top: -2,
-    left: 36,
+    pointerEvents: 'none',
+    top: SPACING.sm,
+    left: '50%',
+    marginLeft: SPACING.xs,
     minWidth: 16,
     alignItems: 'center',
     paddingHorizontal: SPACING.xs,

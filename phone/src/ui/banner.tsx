@@ -31,8 +31,8 @@ export function Banner({ icon, title, message, tone = 'primary', action, seconda
       </View>
       {action && (
         <ButtonRow>
-          {secondaryAction && <Button variant={tone === 'error' ? 'alertText' : 'text'} {...secondaryAction} />}
-          <Button variant={tone === 'error' ? 'alert' : 'filled'} {...action} />
+          {secondaryAction && <Button variant={tone === 'error' ? 'errorText' : 'text'} {...secondaryAction} />}
+          <Button variant={tone === 'error' ? 'destructive' : 'filled'} {...action} />
         </ButtonRow>
       )}
     </Card>

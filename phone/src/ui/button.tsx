@@ -7,7 +7,7 @@ import { Text } from './text';
 import { useColors } from './theme';
 import { Touchable } from './touchable';
 
-export type ButtonVariant = 'filled' | 'tonal' | 'outlined' | 'text' | 'destructive' | 'alert' | 'alertText';
+export type ButtonVariant = 'filled' | 'tonal' | 'outlined' | 'text' | 'destructive' | 'errorText';
 
 const VARIANT_ROLES: Record<ButtonVariant, { container?: ColorRole; content: ColorRole; border?: ColorRole }> = {
   filled: { container: 'primary', content: 'onPrimary' },
@@ -15,9 +15,7 @@ const VARIANT_ROLES: Record<ButtonVariant, { container?: ColorRole; content: Col
   outlined: { content: 'primary', border: 'outline' },
   text: { content: 'primary' },
   destructive: { container: 'error', content: 'onError' },
-  // For the error container.
-  alert: { container: 'onErrorContainer', content: 'errorContainer' },
-  alertText: { content: 'onErrorContainer' },
+  errorText: { content: 'error' },
 };
 
 export interface Action {

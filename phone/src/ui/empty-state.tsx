@@ -1,10 +1,13 @@
 import { SPACING } from '@pc-mouse-control/presentation/tokens';
 import type { IllustrationName } from '@pc-mouse-control/presentation/vectors/illustrations';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ButtonRow } from './button';
 import { Hero } from './hero';
 import { Illustration } from './illustration';
+
+const MAX_ILLUSTRATION_WIDTH = 264;
+const ILLUSTRATION_WIDTH_PER_WINDOW_HEIGHT = 0.34;
 
 interface EmptyStateProps {
   illustration: IllustrationName;
@@ -16,9 +19,10 @@ interface EmptyStateProps {
 
 /** Centres itself in the free space of a `Screen`. */
 export function EmptyState({ illustration, title, message, children }: EmptyStateProps): ReactNode {
+  const width = Math.min(MAX_ILLUSTRATION_WIDTH, useWindowDimensions().height * ILLUSTRATION_WIDTH_PER_WINDOW_HEIGHT);
   return (
     <View style={styles.container}>
-      <Hero picture={<Illustration name={illustration} width={264} />} title={title} message={message} />
+      <Hero picture={<Illustration name={illustration} width={width} />} title={title} message={message} />
       {children && <ButtonRow align="center">{children}</ButtonRow>}
     </View>
   );

@@ -14,14 +14,14 @@ interface ScreenProps {
   onBack?(): void;
   /** Buttons at the end of the header. */
   actions?: ReactNode;
-  /** Stays at the bottom, above the keyboard. In a low window it scrolls with the content. */
+  /** Stays at the bottom, above the keyboard. In a low window its buttons share one line. */
   footer?: ReactNode;
   /** The child is a virtualized list with `LIST_CONTENT_STYLE` as its `contentContainerStyle`. */
   isList?: boolean;
   children: ReactNode;
 }
 
-const MIN_WINDOW_HEIGHT_FOR_PINNED_FOOTER = 480;
+const MIN_WINDOW_HEIGHT_FOR_STACKED_FOOTER = 480;
 
 const COLUMN_STYLE: ViewStyle = {
   width: '100%',
@@ -41,7 +41,7 @@ export const LIST_CONTENT_STYLE: ViewStyle = {
 export function Screen({ title, subtitle, onBack, actions, footer, isList, children }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   const backgroundColor = useColors().surface;
-  const isFooterPinned = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_PINNED_FOOTER;
+  const isFooterStacked = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_STACKED_FOOTER;
   const padding = {
     paddingTop: insets.top,
     paddingBottom: insets.bottom,
@@ -70,12 +70,15 @@ export function Screen({ title, subtitle, onBack, actions, footer, isList, child
         {isList ? (
           children
         ) : (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[LIST_CONTENT_STYLE, styles.content]}>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[LIST_CONTENT_STYLE, styles.content]}
+          >
             {children}
-            {footer && !isFooterPinned && <View style={styles.footer}>{footer}</View>}
           </ScrollView>
         )}
-        {footer && isFooterPinned && <View style={[COLUMN_STYLE, styles.footer, styles.pinnedFooter]}>{footer}</View>}
+        {footer && <View style={[COLUMN_STYLE, styles.footer, !isFooterStacked && styles.inlineFooter]}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>
   );
@@ -88,6 +91,6 @@ const styles = StyleSheet.create({
   titles: { flexGrow: 1, flexShrink: 1 },
   headerWithBack: { paddingHorizontal: SPACING.xs },
   content: { gap: SPACING.xl },
-  footer: { gap: SPACING.xs },
-  pinnedFooter: { paddingVertical: SPACING.md },
+  footer: { gap: SPACING.xs, paddingVertical: SPACING.md },
+  inlineFooter: { flexDirection: 'row-reverse', flexWrap: 'wrap', paddingVertical: SPACING.xs },
 });

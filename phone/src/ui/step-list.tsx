@@ -12,7 +12,7 @@ export function StepList({ steps }: { steps: readonly string[] }): ReactNode {
       {steps.map((step, index) => (
         <View key={step} accessible style={styles.step}>
           <View style={[styles.number, { backgroundColor }]}>
-            <Text variant="label" color="onPrimary">
+            <Text variant="label" color="onPrimary" maxFontSizeMultiplier={1.25}>
               {index + 1}
             </Text>
           </View>

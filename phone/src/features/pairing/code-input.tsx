@@ -78,5 +78,5 @@ const styles = StyleSheet.create({
   },
   groupStart: { marginLeft: SPACING.md },
   // Screen readers skip a view whose opacity is 0. With tiny text, every tap puts the caret at the end.
-  input: { opacity: 0.01, fontSize: 1 },
+  input: { opacity: 0.01, color: 'transparent', fontSize: 1 },
 });

@@ -84,7 +84,13 @@ export function EdgePicker({ edge, isControlActive, onChange }: EdgePickerProps)
 
 const styles = StyleSheet.create({
   picker: { ...PICKER_SIZE, alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
-  target: { position: 'absolute', padding: SPACING.sm, borderRadius: RADII.card },
+  target: {
+    position: 'absolute',
+    width: PHONE_SIZE.width + 2 * SPACING.sm,
+    height: PHONE_SIZE.height + 2 * SPACING.sm,
+    padding: SPACING.sm,
+    borderRadius: RADII.card,
+  },
   outline: {
     ...PHONE_SIZE,
     alignItems: 'center',

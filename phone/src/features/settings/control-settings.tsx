@@ -84,7 +84,7 @@ export const ControlSettings = observer(function ControlSettings(): ReactNode {
         </GroupItem>
         <SwitchRow
           title="Keep screen awake"
-          description="While connected to a PC, also in other apps."
+          description="While connected, in any app."
           isOn={values.keepAwake}
           onChange={(keepAwake) => void settings.updateSettings({ keepAwake })}
         />

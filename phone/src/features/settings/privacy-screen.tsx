@@ -1,4 +1,4 @@
-import { mdiCellphoneLock, mdiLockOutline, mdiShieldCheckOutline } from '@mdi/js';
+import { mdiCheck, mdiShieldCheckOutline } from '@mdi/js';
 import type { ReactNode } from 'react';
 import type { ScreenProps } from '../../navigation/routes';
 import { FactCard } from '../../ui/fact-card';
@@ -29,8 +29,8 @@ export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>): ReactNode
         message="This app collects no data and shares none with third parties. It has no account, analytics or ads."
       />
       <Section title="Your data">
-        <FactCard title="Between your devices" icon={mdiLockOutline} iconColor="primary" facts={CONNECTION_FACTS} />
-        <FactCard title="Kept on this phone" icon={mdiCellphoneLock} iconColor="primary" facts={STORAGE_FACTS} />
+        <FactCard title="Between your devices" icon={mdiCheck} iconColor="success" facts={CONNECTION_FACTS} />
+        <FactCard title="Kept on this phone" icon={mdiCheck} iconColor="success" facts={STORAGE_FACTS} />
       </Section>
       <Section title="Accessibility service">
         <ServiceNotice />

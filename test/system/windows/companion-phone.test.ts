@@ -131,6 +131,15 @@ test('the stored secrets are DPAPI blobs, and the pairing survives a restart', a
   await waitForCursor(PHONE_ENTRY);
 }, 120_000);
 
+test('Pause sharing in the tray menu pauses, and the hotkey resumes', async () => {
+  await returnToPc();
+  await desktop.openTrayMenu();
+  await desktop.sendKeys('KeyP');
+  await companion.window.waitForState(({ isPaused }) => isPaused);
+  await desktop.sendKeys('+ControlLeft', '+AltLeft', 'KeyP', '-AltLeft', '-ControlLeft');
+  await companion.window.waitForState(({ isPaused }) => !isPaused);
+});
+
 test('Quit in the tray menu ends the companion', async () => {
   await returnToPc();
   await desktop.openTrayMenu();

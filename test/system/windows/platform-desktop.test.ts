@@ -1,5 +1,5 @@
 import { MAX_TEXT_LENGTH } from '@pc-mouse-control/protocol/limits';
-import { readFile, stat, utimes, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, stat, utimes, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { setTimeout as waitForTimeout } from 'node:timers/promises';
 import { waitUntil } from '../../support/wait-until';
@@ -120,6 +120,22 @@ describe('shell', () => {
     await expect(host.callPlatform('shell', 'openLink', url)).rejects.toThrow('unsupported scheme');
   });
 
+  test('the window opens in the program that is registered as Edge', async () => {
+    const key = 'Software\\Microsoft\\Windows\\CurrentVersion\\App Paths\\msedge.exe';
+    await desktop.driver.writeUserRegistryString(key, '', 'C:\\windows\\system32\\winemine.exe');
+    await host.callPlatform('shell', 'openWindow', 'http://127.0.0.1:1/');
+    await desktop.waitForWindows('WineMine', 1);
+  });
+
+  test('a file whose path has spaces and a comma is shown in Explorer', async () => {
+    await mkdir(path.join(desktop.wine.driveDirectory, 'a b, c'));
+    await writeFile(path.join(desktop.wine.driveDirectory, 'a b, c/d.txt'), '');
+    await host.callPlatform('shell', 'showInFileManager', 'C:\\a b, c\\d.txt');
+    await waitUntil(async () =>
+      expect(await desktop.driver.findWindows('ExplorerWClass')).toMatchObject([{ text: 'a b, c' }]),
+    );
+  });
+
   // Wine has no alternate data streams, and so rejects the name as a FAT drive does.
   test('marking a file on a drive without streams leaves it intact', async () => {
     const filePath = path.join(desktop.wine.driveDirectory, 'photo.jpg');
@@ -149,7 +165,7 @@ describe('autostart', () => {
 
   test('an entry that Task Manager disabled is off until it is enabled again', async () => {
     await host.callPlatform('autostart', 'setEnabled', true);
-    await desktop.driver.writeUserRegistry(APPROVAL_KEY, VALUE_NAME, [3, 0, 0, 0]);
+    await desktop.driver.writeUserRegistryBytes(APPROVAL_KEY, VALUE_NAME, [3, 0, 0, 0]);
     expect(await host.callPlatform('autostart', 'isEnabled')).toBe(false);
     await host.callPlatform('autostart', 'setEnabled', true);
     expect(await host.callPlatform('autostart', 'isEnabled')).toBe(true);
@@ -237,6 +253,17 @@ describe('prompts', () => {
     expect(await desktop.driver.isEditWindowInFront()).toBe(true);
     await desktop.clickButton(indicator!, 'Stop');
     await waitForEvents('stop', ['Pixel']);
+  });
+
+  test('the sharing indicator still works after a display change', async () => {
+    await host.showIndicator('Pixel');
+    await desktop.waitForWindows(POPUP_CLASS, 1);
+    await desktop.driver.announceDisplayChange();
+    // The UI thread answers this request after it has handled the change.
+    await host.callPlatform('clipboard', 'readText');
+    await desktop.clickButton((await desktop.waitForWindows(POPUP_CLASS, 1))[0]!, 'Stop');
+    await waitForEvents('stop', ['Pixel']);
+    expect(await host.getEvents('monitorsChange')).toEqual([]);
   });
 
   test('hiding the sharing indicator does not report Stop', async () => {

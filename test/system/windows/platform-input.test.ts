@@ -65,6 +65,16 @@ describe('local motion', () => {
     await waitForEvents('localMotion', [{ position, delta: { x: 1000, y: 0 }, isButtonHeld: false }]);
   });
 
+  test('is reported again after the hook stopped receiving events', async () => {
+    await desktop.driver.disableMouseHooks();
+    await waitUntil(async () => {
+      await desktop.moveMouseBy(1, 0);
+      await desktop.moveMouseBy(-1, 0);
+      expect(await host.getEvents('localMotion')).not.toEqual([]);
+    });
+    await desktop.driver.enableMouseHooks();
+  });
+
   test('reports a button only while it is held', async () => {
     await desktop.sendMouseEvents('leftDown');
     await desktop.moveMouseBy(1, 0);
@@ -156,6 +166,17 @@ describe('capture', () => {
     expect(isBlocked).toBe(true);
     await unblocked;
     await waitForEvents('captureEnd', ['watchdog']);
+  });
+
+  test('a desktop switch ends the capture and forgets the keys whose release it hides', async () => {
+    await startCapture();
+    await desktop.sendKeys('+ShiftLeft');
+    await desktop.driver.announceDesktopSwitch();
+    await waitForEvents('captureEnd', ['screenLocked']);
+    await desktop.waitForPointer(START);
+    await startCapture();
+    await desktop.sendKeys('KeyA');
+    await waitForCapturedText('a');
   });
 
   test('Ctrl+Alt+P is reported outside a capture, and the focused window gets no P', async () => {

@@ -1,4 +1,4 @@
-import type { Point, Rectangle } from '@pc-mouse-control/protocol/geometry';
+import type { Rectangle } from '@pc-mouse-control/protocol/geometry';
 import koffi from 'koffi';
 import { createWin32Error, GetModuleHandleW, user32, type Handle, type IntPtr } from './win32';
 
@@ -22,6 +22,7 @@ export interface WindowClass {
   name: string;
   style?: number;
   cursor?: Handle;
+  icon?: Handle;
 }
 
 export interface WindowOptions {
@@ -72,7 +73,6 @@ export const PostMessageW = user32.func('BOOL __stdcall PostMessageW(HWND, UINT,
 export const SetForegroundWindow = user32.func('BOOL __stdcall SetForegroundWindow(HWND)');
 
 const TIMER_ID = 1;
-const ORIGIN: Point = { x: 0, y: 0 };
 const messageHandlers = new Map<Handle, MessageHandler>();
 const registeredClassNames = new Set<string>();
 const windowProcedure = koffi.register(
@@ -88,17 +88,27 @@ export function createMessageBuffer(): Buffer {
 /** Creates a window of a registered or system class. */
 export function createWindowHandle(className: string, options: WindowOptions): bigint {
   const { title = '', style, extendedStyle = 0, parent = null, controlId = 0 } = options;
-  const { x, y, width, height } = options.bounds ?? { ...ORIGIN, width: 0, height: 0 };
-  const geometry = [x, y, width, height];
+  const { x, y, width, height } = options.bounds ?? { x: 0, y: 0, width: 0, height: 0 };
   const instance = GetModuleHandleW(null);
   const handle: Handle = CreateWindowExW(
-    ...[extendedStyle, className, title, style >>> 0, ...geometry, parent, controlId, instance, null],
+    extendedStyle,
+    className,
+    title,
+    style >>> 0,
+    x,
+    y,
+    width,
+    height,
+    parent,
+    controlId,
+    instance,
+    null,
   );
   if (handle === null) throw createWin32Error('CreateWindowExW');
   return handle;
 }
 
-function registerWindowClass({ name, style = 0, cursor = null }: WindowClass): void {
+function registerWindowClass({ name, style = 0, cursor = null, icon = null }: WindowClass): void {
   if (registeredClassNames.has(name)) return;
   const hInstance = GetModuleHandleW(null);
   // A class outlives its thread, and would give a restarted worker the previous worker's window procedure.
@@ -108,6 +118,7 @@ function registerWindowClass({ name, style = 0, cursor = null }: WindowClass): v
     style,
     lpfnWndProc: windowProcedure,
     hInstance,
+    hIcon: icon,
     hCursor: cursor,
     lpszClassName: name,
   });

@@ -17,6 +17,7 @@ export interface Rect {
 
 export const advapi32 = koffi.load('advapi32.dll');
 export const kernel32 = koffi.load('kernel32.dll');
+export const ole32 = koffi.load('ole32.dll');
 export const shell32 = koffi.load('shell32.dll');
 export const user32 = koffi.load('user32.dll');
 

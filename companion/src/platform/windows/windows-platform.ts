@@ -7,6 +7,7 @@ import { dpapiSecretProtector } from './dpapi-secret-protector';
 import { enablePerMonitorDpiAwareness } from './dpi-awareness';
 import { createInjectionMarker } from './input/input-records';
 import { WindowsInjector } from './input/windows-injector';
+import { WM_NULL } from './native-window';
 import { UiThread } from './ui/ui-thread';
 import { user32 } from './win32';
 import { createWindowsAutostart } from './windows-autostart';
@@ -15,8 +16,6 @@ import { WindowsDesktop } from './windows-desktop';
 import { createWindowsFirewall } from './windows-firewall';
 import { WindowsPrompts } from './windows-prompts';
 import { createWindowsShell } from './windows-shell';
-
-const WM_NULL = 0x0;
 
 const PostThreadMessageW = user32.func('BOOL __stdcall PostThreadMessageW(DWORD, UINT, WPARAM, LPARAM)');
 

@@ -6,7 +6,7 @@ import type { Shell } from '../shell';
 import { HKEY_CURRENT_USER, HKEY_LOCAL_MACHINE, readRegistryString } from './registry';
 import { getSystemProgramPath, launchProgram } from './system-programs';
 import type { UiThread } from './ui/ui-thread';
-import { createWin32Error, shell32, type Handle, type Out } from './win32';
+import { createWin32Error, ole32, shell32, type Handle, type Out } from './win32';
 
 const FOLDERID_Downloads = {
   Data1: 0x374de290,
@@ -30,7 +30,7 @@ const UNSUPPORTED_STREAM_ERROR_CODES = ['ENOENT', 'EINVAL', 'ENOTSUP'];
 const SHGetKnownFolderPath = shell32.func(
   'LONG __stdcall SHGetKnownFolderPath(const GUID *, DWORD, HANDLE, _Out_ void **)',
 );
-const CoTaskMemFree = koffi.load('ole32.dll').func('void __stdcall CoTaskMemFree(void *)');
+const CoTaskMemFree = ole32.func('void __stdcall CoTaskMemFree(void *)');
 
 function getKnownFolderPath(folderId: typeof FOLDERID_Downloads): string {
   const buffer: Out<Handle> = [null];

@@ -10,15 +10,21 @@ import {
   NativeWindow,
   PostMessageW,
   SetForegroundWindow,
+  WM_DISPLAYCHANGE,
   WS_POPUP,
 } from '../../../../companion/src/platform/windows/native-window';
-import { HKEY_CURRENT_USER, readRegistryString } from '../../../../companion/src/platform/windows/registry';
+import {
+  HKEY_CURRENT_USER,
+  readRegistryString,
+  writeRegistryString,
+} from '../../../../companion/src/platform/windows/registry';
 import {
   advapi32,
   convertRect,
   createEmptyRect,
   decodeWideString,
   getCursorPosition,
+  GetModuleHandleW,
   user32,
   type Handle,
 } from '../../../../companion/src/platform/windows/win32';
@@ -32,6 +38,10 @@ const WM_PASTE = 0x302;
 const WM_COPY = 0x301;
 const EM_SETSEL = 0xb1;
 const PM_REMOVE = 0x1;
+const WH_MOUSE_LL = 14;
+const EVENT_SYSTEM_DESKTOPSWITCH = 0x20;
+const HWND_BROADCAST = 0xffffn;
+const NIM_DELETE = 2;
 const REG_BINARY = 3;
 const SPI_SETMOUSE = 0x4;
 const EDIT_BOUNDS = { x: 10, y: 10, width: 1260, height: 780 };
@@ -68,6 +78,9 @@ const EmptyClipboard = user32.func('BOOL EmptyClipboard()');
 const CloseClipboard = user32.func('BOOL CloseClipboard()');
 const RegisterWindowMessageW = user32.func('UINT RegisterWindowMessageW(str16)');
 const Shell_NotifyIconW = koffi.load('shell32.dll').func('BOOL Shell_NotifyIconW(DWORD, void *)');
+const NotifyWinEvent = user32.func('void NotifyWinEvent(DWORD, HWND, LONG, LONG)');
+const SetWindowsHookExW = user32.func('HANDLE SetWindowsHookExW(int, void *, HANDLE, DWORD)');
+const UnhookWindowsHookEx = user32.func('BOOL UnhookWindowsHookEx(HANDLE)');
 const RegSetKeyValueW = advapi32.func('LONG RegSetKeyValueW(intptr_t, str16, str16, DWORD, const void *, DWORD)');
 
 export interface WindowInfo {
@@ -84,6 +97,8 @@ export interface InputMessage {
 
 const message = createMessageBuffer();
 const editWindow = createWindowHandle('EDIT', { style: WS_POPUP | WS_VISIBLE | ES_MULTILINE, bounds: EDIT_BOUNDS });
+const chainEndProcedure = koffi.register(() => 0, koffi.pointer(koffi.proto('LRESULT Hook(int, WPARAM, LPARAM)')));
+let chainEndHook: Handle = null;
 let inputMessages: InputMessage[] = [];
 
 function pumpMessages(): void {
@@ -124,6 +139,13 @@ const methods = {
   getPointerPosition: () => getCursorPosition()!,
   listHeldVirtualKeys: () => [...Array(255).keys()].filter((virtualKey) => GetAsyncKeyState(virtualKey) < 0),
 
+  /** Keeps mouse events from every hook that is installed now, as if Windows had removed those. */
+  disableMouseHooks: () =>
+    void (chainEndHook = SetWindowsHookExW(WH_MOUSE_LL, chainEndProcedure, GetModuleHandleW(null), 0)),
+  enableMouseHooks: () => void UnhookWindowsHookEx(chainEndHook),
+  announceDesktopSwitch: () => void NotifyWinEvent(EVENT_SYSTEM_DESKTOPSWITCH, editWindow, 0, 0),
+  announceDisplayChange: () => void PostMessageW(findTrayWindow(), WM_DISPLAYCHANGE, 0, 0),
+
   /** Empties the edit window and gives it the focus. */
   resetEditWindow() {
     SetWindowTextW(editWindow, '');
@@ -163,12 +185,14 @@ const methods = {
     data.writeUInt32LE(data.length, 0);
     data.writeBigUInt64LE(findTrayWindow(), 8);
     data.writeUInt32LE(1, 16);
-    return Shell_NotifyIconW(2, data) !== 0;
+    return Shell_NotifyIconW(NIM_DELETE, data) !== 0;
   },
-  announceTaskbar: () => void PostMessageW(0xffffn, RegisterWindowMessageW('TaskbarCreated'), 0, 0),
+  announceTaskbar: () => void PostMessageW(HWND_BROADCAST, RegisterWindowMessageW('TaskbarCreated'), 0, 0),
 
   readUserRegistry: (key: string, name: string) => readRegistryString({ root: HKEY_CURRENT_USER, key, name }),
-  writeUserRegistry: (key: string, name: string, bytes: number[]) =>
+  writeUserRegistryString: (key: string, name: string, text: string) =>
+    writeRegistryString({ root: HKEY_CURRENT_USER, key, name }, text),
+  writeUserRegistryBytes: (key: string, name: string, bytes: number[]) =>
     void RegSetKeyValueW(HKEY_CURRENT_USER, key, name, REG_BINARY, Buffer.from(bytes), bytes.length),
 };
 

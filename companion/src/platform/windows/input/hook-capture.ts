@@ -3,7 +3,7 @@ import { CaptureStateMachine, type CaptureBackend } from '../../capture/capture-
 import type { MainThreadLink } from '../../capture/main-thread-link';
 import type { CaptureEndReason } from '../../input';
 import { isElevatedWindowInFront } from '../foreground-window';
-import { isOtherDesktopActive } from '../screen-lock';
+import { isOtherDesktopActive, isScreenLocked } from '../screen-lock';
 import { CaptureWindow } from './capture-window';
 import { HookMonitor } from './hook-monitor';
 import { KeyboardDecoder } from './keyboard-decoder';
@@ -62,7 +62,7 @@ export class HookCapture implements CaptureBackend {
   }
 
   acquireInput(): Point | CaptureEndReason {
-    if (isOtherDesktopActive()) return 'screenLocked';
+    if (isScreenLocked()) return 'screenLocked';
     if (isElevatedWindowInFront()) return 'elevatedWindow';
     // The hook monitor watches the mouse only. Reinstalling can miss one event, which must not be a release.
     if (!this.keyboard.isKeyHeldLocally) {
@@ -70,9 +70,10 @@ export class HookCapture implements CaptureBackend {
       this.keyboardHook.install();
     }
     this.keyboard.discardPendingAccent();
-    const { startPosition, anchor } = this.mouse.anchorPointer();
+    const anchor = this.mouse.chooseAnchor();
+    // The window comes first, because it chooses the cursor when the pointer moves onto it.
     this.window.hideCursorAt(anchor);
-    return startPosition;
+    return this.mouse.anchorPointer(anchor);
   }
 
   releaseInput(position: Point): void {

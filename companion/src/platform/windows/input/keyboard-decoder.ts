@@ -61,6 +61,7 @@ export class KeyboardDecoder {
   private isAltGraphHeld = false;
   private pendingAccent = '';
   private highSurrogate = '';
+  private packetDisposition: Disposition = 'pass';
 
   constructor(private readonly dependencies: KeyboardDecoderDependencies) {}
 
@@ -101,16 +102,21 @@ export class KeyboardDecoder {
     return this.dependencies.handleKey({ code: 'AltGraph', isDown, modifier: 'altGraph', resolveText: () => '' });
   }
 
-  /** The emoji panel, the touch keyboard and other programs send one UTF-16 unit per packet. */
+  /** The emoji panel, the touch keyboard and other programs send one UTF-16 unit per packet, some without a release. */
   private handlePacket(unit: string, isDown: boolean): Disposition {
+    if (!isDown) return this.packetDisposition;
     const isHighSurrogate = /[\ud800-\udbff]/.test(unit);
     const text = isHighSurrogate ? '' : (this.highSurrogate + unit).replace(/\p{Cs}/gu, '');
-    if (isDown) this.highSurrogate = isHighSurrogate ? unit : '';
-    return this.handleText(text, isDown);
+    this.highSurrogate = isHighSurrogate ? unit : '';
+    this.packetDisposition = this.typeText(text);
+    return this.packetDisposition;
   }
 
-  private handleText(text: string, isDown: boolean): Disposition {
-    return this.dependencies.handleKey({ code: '', isDown, modifier: null, resolveText: () => text });
+  private typeText(text: string): Disposition {
+    const event = { code: '', modifier: null, resolveText: () => text };
+    const disposition = this.dependencies.handleKey({ ...event, isDown: true });
+    this.dependencies.handleKey({ ...event, isDown: false });
+    return disposition;
   }
 
   private handlePhysicalKey(event: KeyboardHookEvent, isDown: boolean): Disposition {
@@ -137,8 +143,7 @@ export class KeyboardDecoder {
   private typePendingAccent(): void {
     const accent = this.pendingAccent;
     this.discardPendingAccent();
-    this.handleText(accent, true);
-    this.handleText(accent, false);
+    this.typeText(accent);
   }
 
   private resolveText({ vkCode, scanCode }: KeyboardHookEvent): string {

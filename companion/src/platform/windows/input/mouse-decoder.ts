@@ -68,13 +68,18 @@ export class MouseDecoder {
     this.position = pointer.getPosition() ?? { x: 0, y: 0 };
   }
 
-  /** Moves the pointer to the centre of its monitor, where no edge limits a delta. */
-  anchorPointer(): { startPosition: Point; anchor: Point } {
+  /** Returns the centre of the pointer's monitor, where no edge limits a delta. */
+  chooseAnchor(): Point {
+    const { x, y, width, height } = this.findNearestMonitor(this.position);
+    return { x: x + Math.floor(width / 2), y: y + Math.floor(height / 2) };
+  }
+
+  /** Returns the pointer's previous position. */
+  anchorPointer(anchor: Point): Point {
     const startPosition = this.position;
-    const { x, y, width, height } = this.findNearestMonitor(startPosition);
-    this.anchor = { x: x + Math.floor(width / 2), y: y + Math.floor(height / 2) };
-    this.warpPointer(startPosition, this.anchor);
-    return { startPosition, anchor: this.anchor };
+    this.anchor = anchor;
+    this.warpPointer(startPosition, anchor);
+    return startPosition;
   }
 
   releasePointer(position: Point): void {

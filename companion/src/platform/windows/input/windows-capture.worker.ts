@@ -6,7 +6,7 @@ import { HookCapture } from './hook-capture';
 
 const THREAD_PRIORITY_TIME_CRITICAL = 15;
 const INFINITE = 0xffffffff;
-const QS_ALLINPUT = 0x4ff;
+const QS_ALLINPUT = 0x1cff;
 const MWMO_INPUTAVAILABLE = 0x4;
 const PM_REMOVE = 0x1;
 

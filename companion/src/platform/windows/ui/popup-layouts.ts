@@ -104,7 +104,7 @@ export function layOutApproval(deviceName: string, countdownText: string, measur
     introductionTop + LINE_HEIGHT + SPACING.md + index * PERMISSION_ROW_HEIGHT;
   const buttonBounds = { y: getRowTop(PERMISSION_ICON_PATHS.length) + SPACING.md, width: 104, height: 48 };
   const allowLeft = APPROVAL_WIDTH - left + FOCUS_MARGIN - buttonBounds.width;
-  const denyLeft = allowLeft - buttonBounds.width;
+  const denyLeft = allowLeft - SPACING.xs - buttonBounds.width;
   const size = { width: APPROVAL_WIDTH, height: buttonBounds.y + buttonBounds.height + SPACING.xl - FOCUS_MARGIN };
   const countdown = createLine(countdownText, 'onSurfaceVariant', left, buttonBounds.y + 14, denyLeft - left);
 

@@ -1,3 +1,5 @@
+import { COLORS } from '@pc-mouse-control/presentation/tokens';
+import { LOGO } from '@pc-mouse-control/presentation/vectors/brand';
 import type { Point, Rectangle, Size } from '@pc-mouse-control/protocol/geometry';
 import koffi from 'koffi';
 import type { WindowsMonitor } from '../monitors';
@@ -22,8 +24,10 @@ import {
   type MeasureText,
   type PopupLayout,
 } from './popup-layouts';
+import { createIcon } from './vector-graphics';
 
 const CS_DROPSHADOW = 0x20000;
+const WS_EX_APPWINDOW = 0x40000;
 const WS_TABSTOP = 0x10000;
 const WS_CLIPCHILDREN = 0x02000000;
 const WS_VISIBLE = 0x10000000;
@@ -75,7 +79,12 @@ const GetFocus = user32.func('HWND __stdcall GetFocus()');
 const SetFocus = user32.func('HWND __stdcall SetFocus(HWND)');
 const IsDialogMessageW = user32.func('BOOL __stdcall IsDialogMessageW(HWND, MSG *)');
 
-const POPUP_CLASS = { name: 'PcMouseControlPopup', style: CS_DROPSHADOW, cursor: LoadCursorW(null, IDC_ARROW) };
+const POPUP_CLASS = {
+  name: 'PcMouseControlPopup',
+  style: CS_DROPSHADOW,
+  cursor: LoadCursorW(null, IDC_ARROW),
+  icon: createIcon(LOGO, COLORS.light, LOGO.width),
+};
 
 export interface PopupOptions {
   takesFocus: boolean;
@@ -104,7 +113,8 @@ export class Popup {
     const size = this.painter.scaleBounds({ x: 0, y: 0, ...this.layout });
     const { x, y } = options.getPosition(size, monitor.workArea);
     const bounds = { ...size, x: Math.round(x), y: Math.round(y) };
-    const extendedStyle = WS_EX_TOPMOST | WS_EX_TOOLWINDOW | (options.takesFocus ? 0 : WS_EX_NOACTIVATE);
+    // Windows may refuse the focus to a background process, so a dialog must be reachable with Alt+Tab.
+    const extendedStyle = WS_EX_TOPMOST | (options.takesFocus ? WS_EX_APPWINDOW : WS_EX_TOOLWINDOW | WS_EX_NOACTIVATE);
     this.window = new NativeWindow(
       POPUP_CLASS,
       { title: this.layout.title, style: WS_POPUP | WS_CLIPCHILDREN, extendedStyle, bounds },

@@ -80,7 +80,6 @@ const AppendMenuW = user32.func('BOOL __stdcall AppendMenuW(HANDLE, UINT, uintpt
 const SetMenuDefaultItem = user32.func('BOOL __stdcall SetMenuDefaultItem(HANDLE, UINT, UINT)');
 const TrackPopupMenuEx = user32.func('BOOL __stdcall TrackPopupMenuEx(HANDLE, UINT, int, int, HWND, void *)');
 const DestroyMenu = user32.func('BOOL __stdcall DestroyMenu(HANDLE)');
-const EndMenu = user32.func('BOOL __stdcall EndMenu()');
 
 const TASKBAR_CREATED_MESSAGE: number = RegisterWindowMessageW('TaskbarCreated');
 
@@ -136,7 +135,6 @@ export class TrayIcon {
   }
 
   remove(): void {
-    EndMenu();
     Shell_NotifyIconW(NIM_DELETE, this.getIdentity());
   }
 

@@ -2,7 +2,7 @@ import type { Colors } from '@pc-mouse-control/presentation/tokens';
 import type { Drawing, Shape } from '@pc-mouse-control/presentation/vectors/drawing';
 import koffi from 'koffi';
 import svgpath from 'svgpath';
-import { createWin32Error, type Handle, type Out } from '../win32';
+import { createWin32Error, type Handle, type IntPtr, type Out } from '../win32';
 
 const FillModeWinding = 1;
 const UnitPixel = 2;
@@ -61,8 +61,15 @@ const GdipSetPenEndCap = bindFunction('GdipSetPenEndCap', 'void *, int');
 const GdipSetPenLineJoin = bindFunction('GdipSetPenLineJoin', 'void *, int');
 const GdipDeletePen = bindFunction('GdipDeletePen', 'void *');
 const GdipDrawPath = bindFunction('GdipDrawPath', 'void *, void *, void *');
+const GdiplusShutdown = gdiplus.func('void __stdcall GdiplusShutdown(uintptr_t)');
 
-GdiplusStartup([0], { GdiplusVersion: 1 }, null);
+const startupToken: Out<IntPtr> = [0];
+GdiplusStartup(startupToken, { GdiplusVersion: 1 }, null);
+
+/** Ends the background thread of GDI+. Call it before the worker exits, which unloads the library. */
+export function shutDownGraphics(): void {
+  GdiplusShutdown(startupToken[0]);
+}
 
 /** Calls a function whose last parameter receives a new object. */
 function createObject(create: (...args: unknown[]) => void, ...args: unknown[]): Handle {

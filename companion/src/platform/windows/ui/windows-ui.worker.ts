@@ -1,4 +1,3 @@
-import koffi from 'koffi';
 import { parentPort, receiveMessageOnPort } from 'node:worker_threads';
 import { enablePerMonitorDpiAwareness } from '../dpi-awareness';
 import {
@@ -10,11 +9,12 @@ import {
   WS_EX_TOOLWINDOW,
   WS_POPUP,
 } from '../native-window';
-import { createWin32Error, shell32, user32, type IntPtr } from '../win32';
+import { createWin32Error, ole32, shell32, user32, type IntPtr } from '../win32';
 import { readClipboard, writeClipboard } from './clipboard-access';
 import { PromptWindows } from './prompt-windows';
 import { TrayIcon } from './tray-icon';
 import { WAKE_MESSAGE, type UiMethods, type UiReport, type UiRequest } from './ui-messages';
+import { shutDownGraphics } from './vector-graphics';
 
 const WM_SETTINGCHANGE = 0x1a;
 const WM_DPICHANGED = 0x2e0;
@@ -23,7 +23,8 @@ const COINIT_DISABLE_OLE1DDE = 0x4;
 const SW_SHOWNORMAL = 1;
 const MAX_SHELL_EXECUTE_ERROR = 32;
 
-const CoInitializeEx = koffi.load('ole32.dll').func('LONG __stdcall CoInitializeEx(void *, DWORD)');
+const CoUninitialize = ole32.func('void __stdcall CoUninitialize()');
+const CoInitializeEx = ole32.func('LONG __stdcall CoInitializeEx(void *, DWORD)');
 const ShellExecuteW = shell32.func('intptr_t __stdcall ShellExecuteW(HWND, str16, str16, str16, str16, int)');
 const GetMessageW = user32.func('BOOL __stdcall GetMessageW(_Out_ MSG *, HWND, UINT, UINT)');
 const TranslateMessage = user32.func('BOOL __stdcall TranslateMessage(const MSG *)');
@@ -97,18 +98,21 @@ const methods: UiMethods = {
   showIndicator: (promptId, deviceName) => prompts.showIndicator(promptId, deviceName),
   closePrompt: (promptId) => prompts.closePrompt(promptId),
   showNotice: (text) => prompts.showNotice(text),
-  quitThread() {
-    prompts.closeAll();
-    tray.remove();
-    PostQuitMessage(0);
-  },
+  quitThread: () => PostQuitMessage(0),
 };
 
 sendReport({ type: 'ready', windowHandle: window.handle });
 const message = createMessageBuffer();
-while (GetMessageW(message, null, 0, 0) > 0) {
-  if (prompts.handleDialogMessage(message)) continue;
-  TranslateMessage(message);
-  DispatchMessageW(message);
+try {
+  while (GetMessageW(message, null, 0, 0) > 0) {
+    if (prompts.handleDialogMessage(message)) continue;
+    TranslateMessage(message);
+    DispatchMessageW(message);
+  }
+} finally {
+  prompts.closeAll();
+  tray.remove();
+  window.destroy();
+  shutDownGraphics();
+  CoUninitialize();
 }
-window.destroy();

@@ -42,23 +42,27 @@ export interface BgrxImage {
 
 export class H264Decoder extends PacketDecoder {
   private readonly scaler = new SoftwareScaleContext();
-  private readonly image = new Frame();
+  private readonly imageFrame = new Frame();
+  private image: BgrxImage | null = null;
 
   constructor() {
     super(constants.AV_CODEC_ID_H264);
     this.scaler.allocContext();
-    this.image.alloc();
+    this.imageFrame.alloc();
   }
 
   /** Converts with the matrix and range that the stream signals. The image is valid until the next call. */
   convertFrame(frame: Library.Frame): BgrxImage {
-    const { image } = this;
-    if (image.width !== frame.width || image.height !== frame.height) {
-      image.unref();
-      Object.assign(image, { width: frame.width, height: frame.height, format: constants.AV_PIX_FMT_BGR0 });
+    const { imageFrame } = this;
+    const { width, height } = frame;
+    if (this.image?.width !== width || this.image.height !== height) {
+      imageFrame.unref();
+      Object.assign(imageFrame, { width, height, format: constants.AV_PIX_FMT_BGR0 });
+      FFmpegError.throwIfError(imageFrame.getBuffer(), 'allocate an image');
+      this.image = { width, height, bytesPerRow: imageFrame.linesize[0]!, pixels: imageFrame.data![0]! };
     }
-    FFmpegError.throwIfError(this.scaler.scaleFrameSync(image, frame), 'convert a frame');
-    return { width: image.width, height: image.height, bytesPerRow: image.linesize[0]!, pixels: image.data![0]! };
+    FFmpegError.throwIfError(this.scaler.scaleFrameSync(imageFrame, frame), 'convert a frame');
+    return this.image;
   }
 }
 

@@ -1,6 +1,6 @@
 import { VIEW_APPROVAL_TIMEOUT_MS } from '@pc-mouse-control/protocol/limits';
+import { RemoteViewFixture } from '../../../dev/testing/remote-view-fixture';
 import { MAX_PROMPTS_PER_WINDOW, PROMPT_WINDOW_MS } from './prompt-limiter';
-import { RemoteViewFixture } from './remote-view-fixture';
 
 const REQUEST = { t: 'viewRequest', requestId: 'first' } as const;
 const PRESS = { t: 'button', b: 'left', down: true } as const;

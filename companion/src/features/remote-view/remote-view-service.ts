@@ -166,11 +166,11 @@ export class RemoteViewService {
   private startShare({ session, deviceName, requestId }: ViewRequest): void {
     const { prompts, scheduler } = this.dependencies;
     this.promptLimiter.resetDevice(session.deviceId);
+    const hideIndicator = prompts.showSharingIndicator(deviceName, () => this.stopSharing());
     const share = new ScreenShare(session, this.dependencies, () => {
       prompts.showNotice(`Stopped sharing with ${deviceName}: this screen could not be captured`);
       this.endShare('captureFailed');
     });
-    const hideIndicator = prompts.showSharingIndicator(deviceName, () => this.stopSharing());
     this.activeShare = {
       session,
       deviceName,
@@ -180,7 +180,8 @@ export class RemoteViewService {
       startedAtEpochMs: scheduler.getEpochMs(),
     };
     session.send({ t: 'viewApproved', requestId });
-    share.start();
+    // A send to a peer that has stopped reading closes the session, and with it the share.
+    if (session.channel.isOpen) share.start();
   }
 
   /** `reason` is `null` when the device itself ended the share. */

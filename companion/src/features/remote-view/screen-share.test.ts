@@ -1,6 +1,6 @@
 import { createMonitor } from '../../../dev/fakes/fake-desktop';
+import { RemoteViewFixture, type TestViewer } from '../../../dev/testing/remote-view-fixture';
 import { HARDWARE_FIRST_FRAME_TIMEOUT_MS, RESTART_DELAYS_MS, STABLE_DURATION_MS } from './encoder-supervisor';
-import { RemoteViewFixture, type TestViewer } from './remote-view-fixture';
 import { POLL_INTERVAL_MS } from './screen-share';
 
 const PRIMARY_MONITOR = createMonitor('primary', { x: 0, y: 0, width: 1920, height: 1080 });

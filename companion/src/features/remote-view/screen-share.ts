@@ -49,7 +49,7 @@ export class ScreenShare {
       desktop.events.on('monitorsChange', () => this.updateCapture()),
       scheduleInterval(scheduler, POLL_INTERVAL_MS, () => {
         if (desktop.isScreenLocked() !== this.isScreenLocked) this.updateCapture();
-        this.checkSilence();
+        if (this.isCapturing) this.checkSilence();
       }),
     ];
   }

@@ -40,6 +40,31 @@ export async function openCaptureDevice(
 }
 
 /**
+ * A reusable copy of an image's pixels. Reading `Frame.data` of every image instead would count megabytes as external
+ * memory each time, and cause a full garbage collection every few frames.
+ */
+class PixelCopy {
+  private readonly frame = new Frame();
+  private readonly pixels: Buffer;
+
+  constructor({ width, height, format }: Frame) {
+    this.frame.alloc();
+    Object.assign(this.frame, { width, height, format });
+    FFmpegError.throwIfError(this.frame.getBuffer(), 'allocate an image');
+    // Row padding is compared too.
+    this.pixels = this.frame.data![0]!.fill(0);
+  }
+
+  copyImage(image: Frame): void {
+    FFmpegError.throwIfError(this.frame.copy(image), 'copy an image');
+  }
+
+  isEqual(other: PixelCopy): boolean {
+    return this.pixels.equals(other.pixels);
+  }
+}
+
+/**
  * Returns a grabber that drops images with unchanged pixels. `device` must deliver packed pixels.
  * `waitForPossibleChange` precedes every read but the first, and receives the count of consecutive unchanged images.
  */
@@ -47,17 +72,17 @@ export function createGrabber(
   device: CaptureDevice,
   waitForPossibleChange?: (unchangedImageCount: number) => Promise<void>,
 ): ScreenGrabber {
-  let previousImage: Frame | null = null;
+  let copies: [previous: PixelCopy, spare: PixelCopy] | null = null;
   return {
     async readChangedImage() {
       for (let unchangedImageCount = 0; ; unchangedImageCount++) {
-        if (previousImage !== null) await waitForPossibleChange?.(unchangedImageCount);
+        const isFirstImage = copies === null;
+        if (!isFirstImage) await waitForPossibleChange?.(unchangedImageCount);
         const image = await device.readImage();
-        if (previousImage === null || !image.data![0]!.equals(previousImage.data![0]!)) {
-          previousImage?.free();
-          previousImage = image.clone();
-          return image;
-        }
+        const [previous, current] = copies ?? [new PixelCopy(image), new PixelCopy(image)];
+        current.copyImage(image);
+        copies = [current, previous];
+        if (isFirstImage || !current.isEqual(previous)) return image;
         image.free();
       }
     },

@@ -4,12 +4,12 @@ import type { MediaHeader, Message, MessageOfType } from '@pc-mouse-control/prot
 import { FakeScheduler, flushMicrotasks } from '@pc-mouse-control/protocol/testing/fake-scheduler';
 import { createChannelPair, recordMessages } from '@pc-mouse-control/protocol/testing/memory-link';
 import { createNanoEvents } from 'nanoevents';
-import { FakeDesktop } from '../../../dev/fakes/fake-desktop';
-import { FakeInputInjector } from '../../../dev/fakes/fake-input';
-import { FakePrompts } from '../../../dev/fakes/fake-shell';
-import type { EncoderCommand } from './encoder-messages';
-import type { EncoderProcess, EncoderProcessEvents } from './encoder-process';
-import { RemoteViewService } from './remote-view-service';
+import { FakeDesktop } from '../fakes/fake-desktop';
+import { FakeInputInjector } from '../fakes/fake-input';
+import { FakePrompts } from '../fakes/fake-shell';
+import type { EncoderCommand } from '../../src/features/remote-view/encoder-messages';
+import type { EncoderProcess, EncoderProcessEvents } from '../../src/features/remote-view/encoder-process';
+import { RemoteViewService } from '../../src/features/remote-view/remote-view-service';
 
 export class FakeEncoderProcess implements EncoderProcess {
   readonly events = createNanoEvents<EncoderProcessEvents>();

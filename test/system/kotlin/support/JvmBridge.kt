@@ -108,8 +108,12 @@ fun main(paths: Array<String>) {
     val replies = PrintStream(FileOutputStream(replyPath), true)
     val executor = Executors.newCachedThreadPool()
     val recorder = Recorder()
+
+    // Node does not read stdout during a synchronous call, so the thread that serves the call must not write to it.
+    val outputExecutor = Executors.newSingleThreadExecutor()
+    fun postMessage(message: Map<String, Any?>) = outputExecutor.execute { println(encodeJson(message)) }
     fun createSink(target: String) =
-        EventSink { name, body -> println(encodeJson(mapOf("event" to "$target.$name", "body" to body))) }
+        EventSink { name, body -> postMessage(mapOf("event" to "$target.$name", "body" to body)) }
     val targets = mapOf(
         "recorder" to recorder,
         "webSockets" to WebSockets(createSink("webSockets"), recorder, recorder::recordOccupancy),
@@ -124,7 +128,7 @@ fun main(paths: Array<String>) {
         if (callId == SYNCHRONOUS_CALL_ID) {
             replies.println(encodeJson(runCall()))
         } else {
-            executor.execute { println(encodeJson(runCall() + ("callId" to callId))) }
+            executor.execute { postMessage(runCall() + ("callId" to callId)) }
         }
     }
     exitProcess(0)

@@ -2,11 +2,13 @@ import type { PeerLink } from '../connection/peer-link';
 import type { Message } from '../messages/message';
 import type { ChunkPacer } from './chunk-pacer';
 import { OutgoingFile, type SendDependencies } from './outgoing-file';
-import { getTransferFailureReason, isTransferActive, parseFailureReason } from './transfer';
+import { MAX_PRELOAD_BYTES, preloadSource, type FileSource } from './preloaded-source';
+import { getTransferFailureReason, ignoreError, isTransferActive, parseFailureReason } from './transfer';
 import type { Transfer, TransferFailureReason } from './transfer';
 
 /** Without `fileCancel`, a `fileEnd` with a hash that cannot match makes the receiver discard the file. */
 const ABORT_SHA256 = '0'.repeat(64);
+const MAX_PRELOADED_FILE_COUNT = 8;
 
 /** Marks a failed or cancelled send as queued. A failed one may resume; the receiver has deleted a cancelled one. */
 export function requeueSend(transfer: Transfer, { history, unstartedIds }: SendDependencies): void {
@@ -17,6 +19,7 @@ export function requeueSend(transfer: Transfer, { history, unstartedIds }: SendD
 /** Sends one peer's queued files over one link, each without waiting for the result of the previous one. */
 export class FileSender {
   private readonly queuedIds = new Set<string>();
+  private readonly preloadsById = new Map<string, Promise<FileSource>>();
   private outgoingFile: OutgoingFile | null = null;
   private isSending = false;
 
@@ -104,25 +107,43 @@ export class FileSender {
   }
 
   private async sendQueuedFiles(): Promise<void> {
-    const { history } = this.dependencies;
+    const { history, fileSystem } = this.dependencies;
     this.isSending = true;
     // A set's iterator also visits the entries that are added while it runs.
     for (const id of this.queuedIds) {
       // The receiver can resume a file only if this side still knows its `wireId` after a crash.
       if (history.isUnsaved(id)) await history.waitForSave();
+      this.preloadNextFiles();
       const transfer = history.getTransfer(id);
-      if (this.queuedIds.delete(id) && transfer?.state === 'queued') await this.sendFile(transfer);
+      const source = this.preloadsById.get(id) ?? Promise.resolve(fileSystem);
+      this.preloadsById.delete(id);
+      if (this.queuedIds.delete(id) && transfer?.state === 'queued') await this.sendFile(transfer, source);
     }
     this.isSending = false;
   }
 
-  private async sendFile(transfer: Transfer): Promise<void> {
+  /** Starts to load the small files at the front of the queue. */
+  private preloadNextFiles(): void {
+    const { history, fileSystem } = this.dependencies;
+    for (const id of this.queuedIds) {
+      const transfer = history.getTransfer(id);
+      if (transfer?.state !== 'queued' || transfer.sizeBytes > MAX_PRELOAD_BYTES) return;
+      if (this.preloadsById.size === MAX_PRELOADED_FILE_COUNT) return;
+      if (this.preloadsById.has(id)) continue;
+      const source = preloadSource(fileSystem, transfer.localUri!);
+      // `sendFile` reports a failure when the file's turn comes.
+      source.catch(ignoreError);
+      this.preloadsById.set(id, source);
+    }
+  }
+
+  private async sendFile(transfer: Transfer, source: Promise<FileSource>): Promise<void> {
     const { history } = this.dependencies;
     const outgoingFile = new OutgoingFile(transfer, this.link, this.pacer, this.dependencies);
     this.outgoingFile = outgoingFile;
     history.updateTransfer(transfer.id, { state: 'running' });
     try {
-      const sha256 = await outgoingFile.sendContent();
+      const sha256 = await outgoingFile.sendContent(source);
       if (outgoingFile.isAborted) return;
       this.link.fileChannel.send({ t: 'fileEnd', id: outgoingFile.transfer.wireId, sha256 });
       if (this.link.capabilities.hasFileChannel) return;

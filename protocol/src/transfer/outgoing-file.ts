@@ -4,6 +4,7 @@ import { REPLACED_REASON } from '../messages/transfer';
 import { createRandomId, type GetRandomBytes } from '../random';
 import type { ChunkPacer } from './chunk-pacer';
 import type { FileReader, FileStatus, FileSystem } from './file-system';
+import { finishReading, isSameVersion, type FileSource } from './preloaded-source';
 import { ignoreError, TransferError, type Transfer } from './transfer';
 import type { TransferHistory } from './transfer-history';
 
@@ -15,10 +16,6 @@ export interface SendDependencies {
   getRandomBytes: GetRandomBytes;
   /** The transfers of which the receiver is known to hold nothing, which need no `fileResume`. */
   unstartedIds: Set<string>;
-}
-
-function isSameVersion(first: FileStatus, second: FileStatus): boolean {
-  return first.sizeBytes === second.sizeBytes && first.modifiedAtMs === second.modifiedAtMs;
 }
 
 /** One attempt to send one file. After `abort` it sends nothing more, even if a read never returns. */
@@ -38,15 +35,15 @@ export class OutgoingFile {
   ) {}
 
   /** Resolves once `fileEnd` may be sent, with its hash. Rejects on a failure and after `abort`. */
-  async sendContent(): Promise<string> {
-    const { fileSystem } = this.dependencies;
+  async sendContent(pendingSource: Promise<FileSource>): Promise<string> {
+    const source = await this.waitFor(pendingSource);
     const uri = this.transfer.localUri!;
-    const status = await this.waitFor(fileSystem.getFileStatus(uri));
+    const status = await this.waitFor(source.getFileStatus(uri));
     if (!isSameVersion(status, this.transfer)) this.replaceWireId(status);
     const offsetBytes = await this.requestOffset();
     this.throwIfAborted();
 
-    const opening = fileSystem.openReader(uri, offsetBytes);
+    const opening = source.openReader(uri, offsetBytes);
     let reader: FileReader;
     try {
       reader = await this.waitFor(opening);
@@ -57,9 +54,7 @@ export class OutgoingFile {
         .catch(ignoreError);
       throw error;
     }
-    const [sha256, finalStatus] = await this.waitFor(Promise.all([reader.close(), fileSystem.getFileStatus(uri)]));
-    if (!isSameVersion(status, finalStatus)) throw new TransferError('sourceChanged', `${uri} was modified`);
-    return sha256;
+    return this.waitFor(finishReading(source, uri, reader, status));
   }
 
   acceptOffset(offsetBytes: number): void {

@@ -1,7 +1,7 @@
 import type { Scenario, ScenarioUser } from './scenario';
 import type { ScenarioPhone } from './scenario-phone';
 
-export async function openSetupScreen(phone: ScenarioPhone, user: ScenarioUser): Promise<void> {
+async function openSetupScreen(phone: ScenarioPhone, user: ScenarioUser): Promise<void> {
   await phone.connectPc();
   await user.press('Set up');
 }

@@ -87,7 +87,7 @@ export function Screen({ title, subtitle, onBack, actions, footer, isList, child
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { minHeight: 64, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, paddingVertical: SPACING.sm },
-  wrappingHeader: { flexWrap: 'wrap' },
+  wrappingHeader: { flexWrap: 'wrap', alignContent: 'center' },
   titles: { flexGrow: 1, flexShrink: 1 },
   headerWithBack: { paddingHorizontal: SPACING.xs },
   content: { gap: SPACING.xl },

@@ -23,7 +23,7 @@ export function TextField({ label, helperText, error, style, ...inputProps }: Te
       </Text>
       <TextInput
         aria-label={label}
-        placeholderTextColor={colors.outline}
+        placeholderTextColor={colors.onSurfaceVariant}
         cursorColor={colors.primary}
         {...inputProps}
         onFocus={() => setIsFocused(true)}

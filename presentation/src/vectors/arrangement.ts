@@ -1,7 +1,7 @@
 import type { Edge } from '@pc-mouse-control/protocol/geometry';
 import type { ColorRole } from '../tokens';
 import { MONITOR, PHONE } from './devices';
-import { transformShapes, type Drawing } from './drawing';
+import { createRectanglePath, transformShapes, type Drawing } from './drawing';
 
 interface Arrangement {
   height: number;
@@ -39,6 +39,28 @@ export function createArrangement(edge: Edge, edgeColor: ColorRole): Drawing {
       ...transformShapes(MONITOR.shapes, ...monitorOrigin),
       ...PHONE.shapes.map((shape) => ({ ...shape, transform: phoneTransform })),
       { d: sharedEdgePath, stroke: edgeColor, strokeWidth: 6 },
+    ],
+  };
+}
+
+type Box = [x: number, y: number, width: number, height: number];
+
+const ICON_BOXES: Record<Edge, { monitor: Box; phone: Box }> = {
+  left: { monitor: [15, 11, 27, 18], phone: [1, 11, 10, 18] },
+  right: { monitor: [2, 11, 27, 18], phone: [33, 11, 10, 18] },
+  top: { monitor: [8.5, 18, 27, 18], phone: [13, 4, 18, 10] },
+  bottom: { monitor: [8.5, 4, 27, 18], phone: [13, 26, 18, 10] },
+};
+
+/** The arrangement reduced to two shapes, for icon sizes. */
+export function createArrangementIcon(edge: Edge): Drawing {
+  const { monitor, phone } = ICON_BOXES[edge];
+  return {
+    width: 44,
+    height: 40,
+    shapes: [
+      { d: createRectanglePath(...monitor, 3), stroke: 'onSurfaceVariant', strokeWidth: 2 },
+      { d: createRectanglePath(...phone, 3), fill: 'primary' },
     ],
   };
 }

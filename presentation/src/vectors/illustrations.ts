@@ -26,10 +26,6 @@ function createDottedLine(d: string, stroke: ColorRole = 'primary'): Shape[] {
   return [{ d, stroke, strokeWidth: 3, strokeDasharray: '0.1 7' }];
 }
 
-function createSharedEdge(stroke: ColorRole): Shape[] {
-  return [{ d: 'M202 68v58M222 68v58', stroke, strokeWidth: 4 }];
-}
-
 function createLandscape(x: number, y: number, scale: number): Shape[] {
   const shapes: Shape[] = [
     { d: createRectanglePath(0, 0, 158, 96, 8), fill: 'primaryContainer' },
@@ -43,6 +39,7 @@ function createLandscape(x: number, y: number, scale: number): Shape[] {
 const monitor = transformShapes(MONITOR.shapes, 28, 40);
 const emptyMonitor = transformShapes(EMPTY_MONITOR.shapes, 28, 40);
 const phone = transformShapes(PHONE.shapes, 228, 54);
+const sharedEdge: Shape[] = [{ d: 'M202 68v58M222 68v58', stroke: 'primary', strokeWidth: 4 }];
 const cursorOnPhone = [
   ...createDottedLine('M142 112c34 8 62 -14 102 -12'),
   ...transformShapes(CURSOR.shapes, 246, 97, 1.25),
@@ -51,10 +48,10 @@ const cursorOnPhone = [
 /** Every illustration is 320×200. */
 export const ILLUSTRATIONS = {
   /** The pointer has crossed from the monitor to the phone. */
-  desk: createScene(monitor, phone, createSharedEdge('primary'), cursorOnPhone),
+  desk: createScene(monitor, phone, sharedEdge, cursorOnPhone),
   deskActive: createScene(monitor, phone, createSharedEdge('activeEdge'), cursorOnPhone),
   /** For an animated pointer on top. */
-  deskWithoutCursor: createScene(monitor, phone, createSharedEdge('primary')),
+  deskWithoutCursor: createScene(monitor, phone, sharedEdge),
   ready: createScene(monitor, phone, createBadge(mdiCheckBold, 210, 98, 'success', 'surface')),
   noNetwork: createScene(emptyMonitor, phone, createDottedLine('M88 93h48', 'outline'), [
     ...createBadge(mdiWifiOff, 210, 98, 'errorContainer', 'error'),

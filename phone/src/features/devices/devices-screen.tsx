@@ -14,7 +14,7 @@ import { SectionHeader } from '../../ui/section';
 import { ProblemBanner } from '../diagnostics/problem-banner';
 import { SessionProblem } from '../session/session-problem';
 import { DiscoveryStatusView } from './discovery-status';
-import { FirstPairingCard } from './first-pairing-card';
+import { FirstPairingHero } from './first-pairing-hero';
 import { PcActions } from './pc-actions';
 import { DiscoveredPcRow, PairedPcRow } from './pc-rows';
 import { SessionCard } from './session-card';
@@ -108,7 +108,7 @@ export const DevicesScreen = observer(function DevicesScreen(): ReactNode {
         contentContainerStyle={LIST_CONTENT_STYLE}
         ListHeaderComponent={
           <View style={styles.summary}>
-            {isAwaitingFirstPc && <FirstPairingCard />}
+            {isAwaitingFirstPc && <FirstPairingHero />}
             {needsService && <ProblemBanner problem="serviceOff" />}
             {sessionPc && <SessionCard pc={sessionPc} onOpenMenu={() => openMenu(sessionPc)} />}
             <SessionProblem />

@@ -16,7 +16,7 @@ export function AddByIpScreen({ navigation }: ScreenProps<'AddByIp'>): ReactNode
   const { pairing } = useStores();
   const uiPlatform = useUiPlatform();
   const [hostText, setHostText] = useState('');
-  const [portText, setPortText] = useState('');
+  const [portText, setPortText] = useState(String(DEFAULT_SESSION_PORT));
   const [isUnencrypted, setIsUnencrypted] = useState(false);
   const [problem, setProblem] = useState<AddressProblem | null>(null);
   const errorText = problem && ADDRESS_PROBLEM_TEXT[problem];
@@ -34,7 +34,7 @@ export function AddByIpScreen({ navigation }: ScreenProps<'AddByIp'>): ReactNode
       <Banner icon={mdiMonitor} title="Look at the PC app" message="It shows its address below the pairing code." />
       <TextField
         label="IP address"
-        placeholder="192.168.1.20"
+        helperText="For example 192.168.1.20"
         autoFocus
         inputMode="decimal"
         returnKeyType="go"
@@ -48,8 +48,8 @@ export function AddByIpScreen({ navigation }: ScreenProps<'AddByIp'>): ReactNode
       />
       <TextField
         label="Port"
-        placeholder={String(DEFAULT_SESSION_PORT)}
-        helperText="Leave it empty unless the PC app shows a different one."
+
+        helperText="Change it only if the PC app shows a different one."
         inputMode="numeric"
         returnKeyType="go"
         value={portText}

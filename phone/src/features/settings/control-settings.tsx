@@ -1,5 +1,5 @@
 import { EDGE_LABELS } from '@pc-mouse-control/presentation/connection-text';
-import { createArrangement } from '@pc-mouse-control/presentation/vectors/arrangement';
+import { createArrangementIcon } from '@pc-mouse-control/presentation/vectors/arrangement';
 import { CURSOR } from '@pc-mouse-control/presentation/vectors/brand';
 import { EDGES, type Edge } from '@pc-mouse-control/protocol/geometry';
 import { observer } from 'mobx-react-lite';
@@ -23,7 +23,7 @@ const EDGE_CHOICES: Choice<Edge>[] = EDGES.map((edge) => ({
   label: EDGE_LABELS[edge],
   preview: (
     <View style={styles.preview}>
-      <DrawingView drawing={createArrangement(edge, 'primary')} width={46} />
+      <DrawingView drawing={createArrangementIcon(edge)} width={44} />
     </View>
   ),
 }));

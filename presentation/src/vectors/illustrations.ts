@@ -49,7 +49,6 @@ const cursorOnPhone = [
 export const ILLUSTRATIONS = {
   /** The pointer has crossed from the monitor to the phone. */
   desk: createScene(monitor, phone, sharedEdge, cursorOnPhone),
-  deskActive: createScene(monitor, phone, createSharedEdge('activeEdge'), cursorOnPhone),
   /** For an animated pointer on top. */
   deskWithoutCursor: createScene(monitor, phone, sharedEdge),
   ready: createScene(monitor, phone, createBadge(mdiCheckBold, 210, 98, 'success', 'surface')),

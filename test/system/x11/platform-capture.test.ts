@@ -93,6 +93,16 @@ describe('the mouse', () => {
     await waitUntil(() => expect(window.getButtons()).toContain('+1@30,40'));
   });
 
+  test('stays captured when the screen shrinks past its position', async () => {
+    await startCapture();
+    await display.runTool('xrandr', '--output', 'screen', '--off', '--fb', '800x400');
+    await waitUntil(async () => {
+      await display.runXdotool('click', 1);
+      expect(inputs).toContainEqual({ t: 'button', b: 'left', down: false });
+    });
+    expect(endReasons).toEqual([]);
+  });
+
   test('is not captured while another program has a grab', async () => {
     // A press starts an implicit grab for the window under the pointer.
     await display.runXdotool('mousedown', 1);

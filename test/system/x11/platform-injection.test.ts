@@ -1,6 +1,6 @@
 import { setTimeout as waitForTimeout } from 'node:timers/promises';
 import { waitUntil } from '../../support/wait-until';
-import { startPlatform, stopPlatform } from './support/platform-fixture';
+import { createPlatform, startPlatform, stopPlatform } from './support/platform-fixture';
 import { openRecordingWindow } from './support/recording-window';
 
 let display, platform, injector, window;
@@ -81,6 +81,15 @@ test('an unknown code is ignored', async () => {
   tapKey('NoSuchKey');
   tapKey('KeyA');
   await waitUntil(() => expect(window.getKeys()).toEqual(['+a', '-a']));
+});
+
+test('starting releases the input that a killed companion held', async () => {
+  await platform.close();
+  await display.runXdotool('mousemove', 5, 5, 'mousedown', 1, 'keydown', 'Shift_L');
+  platform = await createPlatform(display);
+
+  await waitUntil(() => expect(window.getKeys()).toEqual(['+Shift_L', '-Shift_L']));
+  expect(window.getButtons()).toEqual(['+1@5,5', '-1@5,5']);
 });
 
 test('closing releases held input and restores the keymap', async () => {

@@ -14,6 +14,19 @@ export type CaptureReport =
   | { type: 'captureEnd'; captureId: number; reason: CaptureEndReason }
   | { type: 'pauseHotkey' };
 
+/** A report between the threads. A move is a tuple, which is copied in a fraction of the time of nested objects. */
+export type EncodedReport = CaptureReport | [captureId: number, dx: number, dy: number];
+
+export function encodeReport(report: CaptureReport): EncodedReport {
+  if (report.type !== 'input' || report.message.t !== 'move') return report;
+  return [report.captureId, report.message.dx, report.message.dy];
+}
+
+export function decodeReport(report: EncodedReport): CaptureReport {
+  if (!Array.isArray(report)) return report;
+  return { type: 'input', captureId: report[0], message: { t: 'move', dx: report[1], dy: report[2] } };
+}
+
 export interface CaptureWorkerData {
   watchdogBuffer: SharedArrayBuffer;
   platformData: unknown;

@@ -1,5 +1,5 @@
 import { parentPort, receiveMessageOnPort, workerData } from 'node:worker_threads';
-import type { CaptureCommand, CaptureReport, CaptureWorkerData } from './capture-messages';
+import { encodeReport, type CaptureCommand, type CaptureReport, type CaptureWorkerData } from './capture-messages';
 import { getProcessTimeMs, WatchdogDeadline } from './watchdog-deadline';
 
 /** The capture thread's view of the main thread. No method needs an event loop, because that thread runs none. */
@@ -16,7 +16,7 @@ export function connectToMainThread(): MainThreadLink {
   const watchdog = new WatchdogDeadline((workerData as CaptureWorkerData).watchdogBuffer);
   return {
     receiveCommand: () => receiveMessageOnPort(port)?.message as CaptureCommand | undefined,
-    sendReport: (report) => port.postMessage(report),
+    sendReport: (report) => port.postMessage(encodeReport(report)),
     getWatchdogDeadlineMs: () => watchdog.getDeadlineMs(),
     getTimeMs: getProcessTimeMs,
   };

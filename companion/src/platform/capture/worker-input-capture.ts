@@ -2,6 +2,7 @@ import type { Point } from '@pc-mouse-control/protocol/geometry';
 import { createNanoEvents } from 'nanoevents';
 import { Worker } from 'node:worker_threads';
 import type { CaptureEndReason, InputCapture, InputCaptureEvents } from '../input';
+import { decodeReport, type EncodedReport } from './capture-messages';
 import type { CaptureCommand, CaptureReport, CaptureWorkerData } from './capture-messages';
 import { getProcessTimeMs, WatchdogDeadline } from './watchdog-deadline';
 
@@ -71,7 +72,8 @@ export class WorkerInputCapture implements InputCapture {
     const worker = new Worker(workerPath, { workerData });
     this.workerExit = new Promise((resolve) => worker.once('exit', () => resolve()));
     return new Promise((resolve, reject) => {
-      worker.on('message', (report: CaptureReport) => {
+      worker.on('message', (encodedReport: EncodedReport) => {
+        const report = decodeReport(encodedReport);
         if (report.type !== 'ready') return this.handleReport(report);
         this.runningWorker = { worker, wakeHandle: report.wakeHandle };
         if (this.isClosed) this.sendCommand({ type: 'close' });

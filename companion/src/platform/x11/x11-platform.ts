@@ -11,6 +11,9 @@ import { X11Clipboard } from './x11-clipboard';
 import { X11Desktop } from './x11-desktop';
 import { EventLoopConnection } from './xcb/event-loop-connection';
 
+/** The bindings assume 64-bit pointers and little-endian integers. */
+const SUPPORTED_ARCHITECTURES = ['x64', 'arm64'];
+
 /** On Linux the mode of the data files protects the secrets. */
 const PLAINTEXT_PROTECTOR: SecretProtector = {
   protectSecret: (plaintext) => plaintext,
@@ -23,6 +26,9 @@ export interface X11PlatformOptions {
 }
 
 function openDisplay(environment: NodeJS.ProcessEnv): EventLoopConnection {
+  if (!SUPPORTED_ARCHITECTURES.includes(process.arch)) {
+    throw new UnsupportedDesktopError(`On Linux, Node must be x64 or arm64, but it is ${process.arch}.`);
+  }
   if (!environment.DISPLAY) {
     if (environment.WAYLAND_DISPLAY) throw createWaylandError();
     throw new UnsupportedDesktopError('No display was found: DISPLAY is not set. Start from an X11 desktop session.');

@@ -12,11 +12,15 @@ export interface PlatformFixture {
   platform: CompanionPlatform;
 }
 
+export function createPlatform({ environment }: XvfbDisplay): Promise<CompanionPlatform> {
+  return createX11Platform({ bundleDirectory: BUNDLE_DIRECTORY, environment });
+}
+
 export async function startPlatform(): Promise<PlatformFixture> {
   const workerPath = path.join(COMPANION_DIRECTORY, 'src/platform/x11/input/x11-capture.worker.ts');
   const [display] = await Promise.all([startXvfb(), bundleNodePrograms([workerPath], BUNDLE_DIRECTORY)]);
   try {
-    const platform = await createX11Platform({ bundleDirectory: BUNDLE_DIRECTORY, environment: display.environment });
+    const platform = await createPlatform(display);
     return { display, platform };
   } catch (error) {
     await display.stop();

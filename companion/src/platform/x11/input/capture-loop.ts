@@ -5,7 +5,7 @@ import type { MainThreadLink } from '../../capture/main-thread-link';
 import type { CaptureEndReason } from '../../input';
 import { isLockWindow } from '../lock-window';
 import { BUTTON_NUMBERS, EventType, WHEEL_BUTTON_NUMBERS, XTEST_DEVICE_IDS } from '../xcb/constants';
-import { getWindowBounds, queryPointer } from '../xcb/windows';
+import { getWindowBounds, queryPointer, warpPointer } from '../xcb/windows';
 import { getEventType, type Extension, type XConnection } from '../xcb/x-connection';
 import { CaptureSignal, readSignal, subscribeToSignals, type X11CaptureData } from './capture-signal';
 import { InputGrab } from './input-grab';
@@ -111,9 +111,20 @@ export class CaptureLoop implements CaptureBackend {
       case EventType.mapNotify:
         if (isLockWindow(this.connection, event.readUInt32LE(8))) this.stateMachine.abortCapture('screenLocked');
         return;
+      case EventType.configureNotify:
+        if (event.readUInt32LE(8) === this.connection.rootWindow) this.handleScreenResize();
+        return;
       default:
         this.layout.handleEvent(type);
     }
+  }
+
+  /** The server ends a grab whose confining window is no longer on the screen. */
+  private handleScreenResize(): void {
+    if (!this.stateMachine.isCapturing) return;
+    // The warp brings the pointer inside the new screen.
+    warpPointer(this.connection, queryPointer(this.connection).position);
+    if (this.grab.grabInput() === null) this.stateMachine.abortCapture('grabFailed');
   }
 
   private handleSignal(signal: number): void {
@@ -138,7 +149,9 @@ export class CaptureLoop implements CaptureBackend {
     this.flushMove();
     if (type === XinputEvent.rawKeyPress) this.handleRawKeyPress(rawEvent.detail);
     else if (type === XinputEvent.rawKeyRelease) this.handleRawKeyRelease(rawEvent.detail);
-    else if (!rawEvent.isEmulated) this.handleScroll(NOTCHES_BY_BUTTON_NUMBER.get(rawEvent.detail) ?? null);
+    else if (type === XinputEvent.rawButtonPress && !rawEvent.isEmulated) {
+      this.handleScroll(NOTCHES_BY_BUTTON_NUMBER.get(rawEvent.detail) ?? null);
+    }
   }
 
   private handleRawKeyPress(keycode: number): void {

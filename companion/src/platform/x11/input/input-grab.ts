@@ -49,8 +49,8 @@ export class InputGrab {
       const reply = connection.query(connection.xcb.grabKeyboard, 0, window, CURRENT_TIME, ...ASYNC_MODES);
       this.isKeyboardGrabbed = reply?.readUInt8(1) === GRAB_SUCCESS;
       if (this.isKeyboardGrabbed) {
-        // A lock window that appears must end the capture, or the password would be typed on the device.
-        selectEvents(connection, connection.rootWindow, EventMask.substructureNotify);
+        // These report a resized screen, and a new lock window, whose password must not be typed on the device.
+        selectEvents(connection, connection.rootWindow, EventMask.structureNotify | EventMask.substructureNotify);
         return position;
       }
     }

@@ -24,6 +24,8 @@ export class X11InputInjector implements InputInjector {
   ) {
     this.xtest = new Xtest(connection);
     this.keyboard = new KeyboardInjector(connection, this.xtest, signals);
+    // The XTest devices still hold whatever a companion held when it was killed.
+    signals.runInjection(() => this.xtest.releaseAllInput());
   }
 
   getPointerPosition(): Point {

@@ -9,6 +9,7 @@ export const XinputEvent = {
   rawKeyPress: 13,
   rawKeyRelease: 14,
   rawButtonPress: 15,
+  rawButtonRelease: 16,
   rawMotion: 17,
 } as const;
 const ALL_DEVICES = 0;

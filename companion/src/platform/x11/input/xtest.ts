@@ -1,4 +1,4 @@
-import { CORE_KEYBOARD, EventType } from '../xcb/constants';
+import { BUTTON_NUMBERS, CORE_KEYBOARD, EventType } from '../xcb/constants';
 import type { Extension, XConnection } from '../xcb/x-connection';
 
 // Values and layouts from xtestproto.h and XKBproto.h.
@@ -26,6 +26,15 @@ export class Xtest {
 
   setKey(keycode: number, isDown: boolean): void {
     this.sendFakeInput(isDown ? EventType.keyPress : EventType.keyRelease, keycode);
+  }
+
+  /** Releasing a button that the XTest pointer does not hold has no effect. */
+  releaseAllInput(): void {
+    for (const buttonNumber of Object.values(BUTTON_NUMBERS)) this.setButton(buttonNumber, false);
+    const heldKeyBits = this.connection.query(this.connection.xcb.queryKeymap)?.subarray(8) ?? [];
+    heldKeyBits.forEach((bits, byteIndex) => {
+      for (let bit = 0; bit < 8; bit++) if (bits & (1 << bit)) this.setKey(8 * byteIndex + bit, false);
+    });
   }
 
   /** The server starts a key's repeat timer at the press, so repeating is switched off for only that moment. */

@@ -70,6 +70,7 @@ export const loadXcb = createLazyValue(() => {
     ),
 
     queryPointer: bindRequest('query_pointer', 'uint32 window'),
+    queryKeymap: bind<number>('uint xcb_query_keymap(void *c)'),
     warpPointer: bindRequest(
       'warp_pointer',
       'uint32 src, uint32 dst, int16 src_x, int16 src_y, uint16 src_width, uint16 src_height, int16 x, int16 y',

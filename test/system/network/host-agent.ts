@@ -4,6 +4,7 @@ import { ALL_INTERFACES_HOST } from '@pc-mouse-control/node-adapters/local-inter
 import { DEFAULT_DISCOVERY_PORT } from '@pc-mouse-control/protocol/limits';
 import type { WindowCommand } from '../../../companion/src/window/window-api';
 import { startHeadlessPhone, type HeadlessPhone, type PairingOptions } from '../../support/headless-phone';
+import { dropFiles } from '../../support/transfer/drop-files';
 import { WindowClient } from '../../support/window-client';
 
 let phone: HeadlessPhone;
@@ -18,6 +19,7 @@ const methods = {
       },
     });
     await phone.stores.settings.updateSettings({ onboardingDone: true });
+    phone.platform.textField.focus();
   },
   pairPhone: (options: PairingOptions) => phone.pairAndConnect(options),
   checkPhoneAgain: () => phone.stores.diagnostics.checkAgain(),
@@ -33,6 +35,18 @@ const methods = {
       problems: diagnostics.steps.flatMap((step) => step.problem ?? []),
     };
   },
+  sendPhoneFile: () => phone.stores.transfers.pickAndSendFiles(),
+  sharePhoneText: (text: string) => phone.platform.shareInbox.shareItem({ kind: 'text', text }),
+  requestView: () => phone.stores.remoteView.requestControl(),
+  getPhoneActivity() {
+    const { list } = phone.stores.transfers;
+    return {
+      typedText: phone.platform.textField.text,
+      transferStates: list.earlierIds.map((id) => list.getRow(id)?.state),
+      hasVideo: phone.platform.videoDecoder.frames.length > 0,
+    };
+  },
+  dropFile: (filePath: string) => dropFiles(window, [filePath]),
   openWindow: (url: string) => void (window = new WindowClient(url)),
   getWindowState: () => window.getState(),
   sendWindowCommand: (command: WindowCommand) => window.sendCommand(command),

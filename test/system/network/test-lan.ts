@@ -42,8 +42,9 @@ export class TestLan {
   private readonly network = new NamespaceNetwork();
   private readonly programs: { stop(): Promise<void> }[] = [];
 
-  async addPc(display: string): Promise<LanPc> {
+  async addPc(display: string, prepareHost?: (host: NamespaceHost) => void): Promise<LanPc> {
     const host = this.network.addHost();
+    prepareHost?.(host);
     const companion = await startCompanionProcess({
       display,
       commandPrefix: host.commandPrefix,
@@ -56,8 +57,9 @@ export class TestLan {
   }
 
   async addPhone(prepareHost?: (host: NamespaceHost) => void): Promise<HostAgent> {
-    const agent = this.startAgent(this.network.addHost());
-    prepareHost?.(agent.host);
+    const host = this.network.addHost();
+    prepareHost?.(host);
+    const agent = this.startAgent(host);
     await agent.call('startPhone');
     return agent;
   }

@@ -6,7 +6,7 @@ export interface NotificationContent {
 }
 
 export interface TransferNotification extends NotificationContent {
-  /** 0–100 while transfers run, which also holds a partial wake lock; `null` for a dismissible result. */
+  /** 0–100 while transfers run; `null` for a dismissible result. */
   progressPercent: number | null;
 }
 

@@ -1,5 +1,1 @@
-module.exports = {
-  presets: ['babel-preset-expo'],
-  plugins: [require.resolve('./babel-plugin-inline-icons')],
-  env: { production: { plugins: ['react-native-paper/babel'] } },
-};
+module.exports = { presets: ['babel-preset-expo'], plugins: [require.resolve('./babel-plugin-inline-icons')] };

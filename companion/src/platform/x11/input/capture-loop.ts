@@ -5,7 +5,7 @@ import type { MainThreadLink } from '../../capture/main-thread-link';
 import type { CaptureEndReason } from '../../input';
 import { isLockWindow } from '../lock-window';
 import { BUTTON_NUMBERS, EventType, WHEEL_BUTTON_NUMBERS, XTEST_DEVICE_IDS } from '../xcb/constants';
-import { getWindowBounds, queryPointer, warpPointer } from '../xcb/windows';
+import { getWindowBounds, queryPointer } from '../xcb/windows';
 import { getEventType, type Extension, type XConnection } from '../xcb/x-connection';
 import { CaptureSignal, readSignal, subscribeToSignals, type X11CaptureData } from './capture-signal';
 import { InputGrab } from './input-grab';
@@ -119,11 +119,10 @@ export class CaptureLoop implements CaptureBackend {
     }
   }
 
-  /** The server ends a grab whose confining window is no longer on the screen. */
+  /** The window that confines the pointer may now be off the screen. Releasing the pointer brings it inside. */
   private handleScreenResize(): void {
     if (!this.stateMachine.isCapturing) return;
-    // The warp brings the pointer inside the new screen.
-    warpPointer(this.connection, queryPointer(this.connection).position);
+    this.grab.releasePointer(queryPointer(this.connection).position);
     if (this.grab.grabInput() === null) this.stateMachine.abortCapture('grabFailed');
   }
 

@@ -214,9 +214,10 @@ export class TransferEngine {
     for (const { id, peerId, state, partialUri, updatedAtMs } of this.history.listTransfers()) {
       if (state !== 'queued' && partialUri === null) continue;
       if (this.isConnected(peerId) && isTransferActive({ state })) continue;
-      const remainingMs = updatedAtMs + TRANSFER_EXPIRY_MS - nowMs;
-      if (state === 'running' || remainingMs > 0) {
-        nextExpiryMs = Math.min(nextExpiryMs, state === 'running' ? Infinity : remainingMs, TRANSFER_EXPIRY_MS);
+      // A file whose link has just closed is still running, and is about to be updated.
+      const remainingMs = TRANSFER_EXPIRY_MS - (state === 'running' ? 0 : Math.max(nowMs - updatedAtMs, 0));
+      if (remainingMs > 0) {
+        nextExpiryMs = Math.min(nextExpiryMs, remainingMs);
         continue;
       }
       if (state === 'queued') this.history.updateTransfer(id, { state: 'failed', failureReason: 'expired' });

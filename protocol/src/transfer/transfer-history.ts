@@ -1,4 +1,5 @@
 import { createNanoEvents } from 'nanoevents';
+import { MAX_FILE_CHUNK_BYTES } from '../limits';
 import { createRandomId, type GetRandomBytes } from '../random';
 import type { Scheduler } from '../scheduler';
 import type { Transfer } from './transfer';
@@ -79,8 +80,7 @@ export class TransferHistory {
       updatedAtMs: nowMs,
       ...fields,
     };
-    this.scheduleSave(id);
-    this.storeTransfer(transfer);
+    this.applyChange(transfer);
     return transfer;
   }
 
@@ -88,8 +88,7 @@ export class TransferHistory {
   updateTransfer(id: string, changes: Partial<Transfer>): void {
     const previous = this.transfersById.get(id);
     if (previous === undefined) return;
-    this.scheduleSave(id);
-    this.storeTransfer({ ...previous, updatedAtMs: this.dependencies.scheduler.getEpochMs(), ...changes });
+    this.applyChange({ ...previous, updatedAtMs: this.dependencies.scheduler.getEpochMs(), ...changes });
   }
 
   /** Does nothing unless the transfer is running. */
@@ -114,6 +113,12 @@ export class TransferHistory {
   /** Resolves once saving every change so far has succeeded or failed. */
   waitForSave(): Promise<void> {
     return this.lastSave;
+  }
+
+  /** A running file of one chunk has nothing to resume, so only its result is saved. */
+  private applyChange(transfer: Transfer): void {
+    if (transfer.state !== 'running' || transfer.sizeBytes > MAX_FILE_CHUNK_BYTES) this.scheduleSave(transfer.id);
+    this.storeTransfer(transfer);
   }
 
   private storeTransfer(transfer: Transfer): void {

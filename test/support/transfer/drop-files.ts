@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createReadStream, statSync } from 'node:fs';
+import { createReadStream, readFileSync, statSync } from 'node:fs';
 import http from 'node:http';
 import path from 'node:path';
 import { pipeline } from 'node:stream';
@@ -10,11 +10,13 @@ const UPLOAD_BLOCK_BYTES = 1024 * 1024;
 
 function uploadFile(windowUrl: string, key: string, filePath: string): void {
   const url = new URL(UPLOAD_PATH_PREFIX + key, windowUrl);
-  const headers = { Origin: url.origin, 'Content-Length': statSync(filePath).size };
+  const { size } = statSync(filePath);
+  const headers = { Origin: url.origin, 'Content-Length': size };
   const request = http.request(url, { method: 'POST', headers }, (response) => response.resume());
   // The window ignores upload errors too: the transfer's row reports them.
   request.on('error', () => undefined);
-  pipeline(createReadStream(filePath, { highWaterMark: UPLOAD_BLOCK_BYTES }), request, () => undefined);
+  if (size <= UPLOAD_BLOCK_BYTES) request.end(readFileSync(filePath));
+  else pipeline(createReadStream(filePath, { highWaterMark: UPLOAD_BLOCK_BYTES }), request, () => undefined);
 }
 
 /** Does what the companion's window does with dropped files, for the first paired device. */

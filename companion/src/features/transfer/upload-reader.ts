@@ -12,6 +12,7 @@ export class UploadReader implements FileReader {
 
   constructor(
     stream: Readable,
+    private remainingByteCount: number,
     private readonly onClose: () => void,
   ) {
     this.iterator = stream.iterator({ destroyOnReturn: false });
@@ -29,7 +30,8 @@ export class UploadReader implements FileReader {
   async read(maxByteCount: number): Promise<Uint8Array> {
     const parts = [this.remainder];
     let byteCount = this.remainder.length;
-    while (byteCount < maxByteCount) {
+    // The last read also waits for the end of the request, so that its connection can be reused.
+    while (byteCount < maxByteCount || byteCount === this.remainingByteCount) {
       const result = await this.iterator.next().catch((error: Error) => {
         throw new FileError('windowClosed', `the upload ended early: ${error.message}`);
       });
@@ -40,6 +42,7 @@ export class UploadReader implements FileReader {
     const buffer = Buffer.concat(parts, byteCount);
     const bytes = buffer.subarray(0, maxByteCount);
     this.remainder = buffer.subarray(maxByteCount);
+    this.remainingByteCount -= bytes.length;
     this.hash.update(bytes);
     return bytes;
   }

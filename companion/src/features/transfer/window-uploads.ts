@@ -10,6 +10,7 @@ const URI_PREFIX = 'window:';
 
 interface UploadRequest {
   key: string;
+  sizeBytes: number;
   settle(result: UploadReader | FileError): void;
 }
 
@@ -64,7 +65,7 @@ export class WindowUploads {
     return new Promise((resolve) => {
       const request = this.findRequest(key);
       if (request === undefined) resolve();
-      else request.settle(new UploadReader(stream, resolve));
+      else request.settle(new UploadReader(stream, request.sizeBytes, resolve));
     });
   }
 
@@ -88,7 +89,7 @@ export class WindowUploads {
     return file;
   }
 
-  private waitForUpload({ key, windowId }: WindowFile & { windowId: string }): Promise<UploadReader> {
+  private waitForUpload({ key, sizeBytes, windowId }: WindowFile & { windowId: string }): Promise<UploadReader> {
     return new Promise((resolve, reject) => {
       const cancelTimeout = this.scheduler.scheduleTimeout(UPLOAD_TIMEOUT_MS, () => {
         this.unresponsiveWindowIds.add(windowId);
@@ -96,6 +97,7 @@ export class WindowUploads {
       });
       const request: UploadRequest = {
         key,
+        sizeBytes,
         settle: (result) => {
           cancelTimeout();
           this.requests.delete(request);

@@ -75,10 +75,7 @@ export const TransferItem = observer(function TransferItem(props: TransferItemPr
     <View style={[styles.item, { backgroundColor }, getGroupItemStyle(index, index + (isLast ? 1 : 2))]}>
       <View style={styles.summary}>
         <Touchable
-          aria-label={[row.name, row.direction === 'send' ? 'outgoing' : 'incoming', statusText, errorText]
-            .filter(Boolean)
-            .join(', ')}
-          accessibilityHint="Shows details"
+          accessibilityHint={`${row.direction === 'send' ? 'Outgoing' : 'Incoming'}. Shows details`}
           onPress={() => onShowDetails(id)}
           style={[styles.content, action && styles.contentBeforeAction]}
         >

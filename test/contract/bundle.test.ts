@@ -5,6 +5,7 @@ import { createOutputDirectory, EXPO_TIMEOUT_MS, runExpoTool } from './support/e
 
 let outputDirectory: string;
 let sourcePaths: string[];
+let sourceTexts: string[];
 
 beforeAll(async () => {
   outputDirectory = createOutputDirectory('bundle-');
@@ -15,8 +16,9 @@ beforeAll(async () => {
     ...['--entry-file', path.join(PHONE_DIRECTORY, 'index.ts')],
     ...['--bundle-output', path.join(outputDirectory, 'index.bundle'), '--sourcemap-output', mapPath],
   ]);
-  const { sources }: { sources: string[] } = JSON.parse(readFileSync(mapPath, 'utf8'));
+  const { sources, sourcesContent }: Record<string, string[]> = JSON.parse(readFileSync(mapPath, 'utf8'));
   sourcePaths = sources.map((sourcePath) => sourcePath.replaceAll('\\', '/'));
+  sourceTexts = sourcesContent.map((text) => text.replace(/^\s*(\/\/|\/?\*).*/gm, ''));
 }, EXPO_TIMEOUT_MS);
 
 afterAll(() => rmSync(outputDirectory, { recursive: true, force: true }));
@@ -38,4 +40,27 @@ test('the Android bundle holds none of the browser preview’s libraries', () =>
   expect(sourcePaths.filter((sourcePath) => /node_modules\/(sql\.js|react-native-web|ws)\//.test(sourcePath))).toEqual(
     [],
   );
+});
+
+function findModules(pattern: RegExp) {
+  return sourcePaths.filter((sourcePath, index) => !sourcePath.endsWith('.json') && pattern.test(sourceTexts[index]));
+}
+
+test("the app's own code uses no network API of JavaScript, and no component that loads a URL", () => {
+  const networkApi = /\b(fetch|XMLHttpRequest|WebSocket|EventSource|sendBeacon|Svg(Css)?Uri)\b/;
+  expect(findModules(networkApi).filter((sourcePath) => !sourcePath.includes('node_modules/'))).toEqual([]);
+});
+
+test('the only libraries that make requests are the definitions of fetch and the unused SvgUri', () => {
+  const request = /\bfetch\s*\(|\bnew\s+(\w+\.)?(XMLHttpRequest|WebSocket|EventSource)\b/;
+  expect(
+    findModules(request)
+      .map((sourcePath) => sourcePath.split('node_modules/').at(-1))
+      .sort(),
+  ).toEqual([
+    'expo/src/winter/fetch/fetch.ts',
+    'react-native-svg/src/utils/fetchData.ts',
+    'react-native-svg/src/xml.tsx',
+    'whatwg-fetch/dist/fetch.umd.js',
+  ]);
 });

@@ -1,6 +1,7 @@
 import type { PeerLink } from '../connection/peer-link';
 import type { Message, MessageOfType } from '../messages/message';
 import { REPLACED_REASON } from '../messages/transfer';
+import { FileCommitter } from './file-committer';
 import { sanitizeFileName } from './file-name';
 import { deletePartialFile, IncomingFile, type ReceiveDependencies } from './incoming-file';
 import { ReceiveQueue } from './receive-queue';
@@ -19,6 +20,7 @@ function sendReply(link: PeerLink, message: Message): void {
 /** Receives one peer's files. It outlives links, and handles their events and the user's actions in one order. */
 export class FileReceiver {
   private readonly queue = new ReceiveQueue();
+  private readonly committer: FileCommitter;
   private incomingFile: IncomingFile | null = null;
   /** The files between `fileEnd` and their result, oldest first. Each finishes after the one before it. */
   private readonly finishesById = new Map<string, Promise<void>>();
@@ -27,7 +29,9 @@ export class FileReceiver {
   constructor(
     private readonly peerId: string,
     private readonly dependencies: ReceiveDependencies,
-  ) {}
+  ) {
+    this.committer = new FileCommitter(dependencies);
+  }
 
   /** Asks for the interrupted files, so that none waits for a sender that has dropped it. */
   handleLinkOpen(link: PeerLink): void {
@@ -160,7 +164,7 @@ export class FileReceiver {
     const { id, wireId, sizeBytes } = file.transfer;
     try {
       await file.verify(sha256).finally(() => previousFinish);
-      const { uri, name } = await file.commit();
+      const { uri, name } = await this.committer.commitFile(file.partialUri, file.transfer);
       const changes = { name, localUri: uri, partialUri: null, bytesDone: sizeBytes, failureReason: null };
       history.updateTransfer(id, { ...changes, state: 'done' });
     } catch (error) {

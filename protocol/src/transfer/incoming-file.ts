@@ -1,14 +1,13 @@
 import { MAX_FILE_CHUNK_BYTES } from '../limits';
-import { getDuplicateName } from './file-name';
-import { FileError, type FileSystem, type FileWriter, type NamedFile } from './file-system';
+import type { Scheduler } from '../scheduler';
+import { FileError, type FileSystem, type FileWriter } from './file-system';
 import { ignoreError, TransferError, type Transfer } from './transfer';
 import type { TransferHistory } from './transfer-history';
-
-const MAX_DUPLICATE_INDEX = 9_999;
 
 export interface ReceiveDependencies {
   history: TransferHistory;
   fileSystem: FileSystem;
+  scheduler: Scheduler;
   getReceiveDirectoryUri(): string | null;
 }
 
@@ -22,8 +21,8 @@ export async function deletePartialFile(id: string, { history, fileSystem }: Rec
 
 /** Writes one incoming stream to a partial file, and verifies it. Each method rejects when the file has failed. */
 export class IncomingFile {
+  partialUri = '';
   private writer: FileWriter | null = null;
-  private partialUri = '';
   private bytesDone = 0;
 
   constructor(
@@ -59,17 +58,6 @@ export class IncomingFile {
       throw new TransferError('sizeMismatch', `the stream ended at ${this.bytesDone} of ${this.transfer.sizeBytes}`);
     }
     if (sha256 !== expectedSha256.toLowerCase()) throw new TransferError('hashMismatch', `sha256 is ${sha256}`);
-  }
-
-  /** Gives the verified file the first free name. */
-  async commit(): Promise<NamedFile> {
-    const { name, modifiedAtMs } = this.transfer;
-    for (let duplicateIndex = 0; duplicateIndex <= MAX_DUPLICATE_INDEX; duplicateIndex++) {
-      const candidateName = getDuplicateName(name, duplicateIndex);
-      const file = await this.dependencies.fileSystem.commitPartialFile(this.partialUri, candidateName, modifiedAtMs);
-      if (file !== null) return file;
-    }
-    throw new FileError('ioError', `more than ${MAX_DUPLICATE_INDEX} duplicates of ${name}`);
   }
 
   /** Returns the hash of the stored bytes, or `null` when the writer is not open. */

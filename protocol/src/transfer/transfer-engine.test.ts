@@ -4,6 +4,7 @@ import { computeSha256 } from '../testing/fake-file-system';
 import { FakeScheduler, flushMicrotasks } from '../testing/fake-scheduler';
 import { createLinkPair, recordMessages } from '../testing/memory-link';
 import { createContent, flushUntil, PEER_ID, TransferPeer } from '../testing/transfer-peer';
+import { DUPLICATE_INDEX_LIFETIME_MS } from './file-committer';
 import { FileError } from './file-system';
 import { MAX_FINISHED_TRANSFER_COUNT } from './transfer-engine';
 
@@ -117,6 +118,31 @@ test('duplicates are numbered in the order of their arrival', async () => {
   await waitForStates(sender, 'done', 'done', 'done');
   const [first, second, third] = contents.map(computeSha256);
   expect(receiver.fileSystem.hashDirectory()).toEqual({ 'a.pdf': first, 'a (1).pdf': second, 'a (2).pdf': third });
+});
+
+describe('after 200 files with one name', () => {
+  let commitPartialFile;
+
+  beforeEach(async () => {
+    commitPartialFile = jest.spyOn(receiver.fileSystem, 'commitPartialFile');
+    sender.connectTo(receiver);
+    for (let index = 0; index < 200; index++) sender.sendFile('index.js', createContent(10));
+    await flushUntil(() => sender.states.every((state) => state === 'done'));
+  });
+
+  test('the number of attempted names is linear', () => {
+    expect(commitPartialFile).toHaveBeenCalledTimes(201);
+  });
+
+  test('a later file takes the plain name if it is free again', async () => {
+    receiver.fileSystem.filesByUri.clear();
+    scheduler.advanceTime(DUPLICATE_INDEX_LIFETIME_MS);
+
+    sender.sendFile('index.js', createContent(10));
+
+    await flushUntil(() => sender.states.at(-1) === 'done');
+    expect(Object.keys(receiver.fileSystem.hashDirectory())).toEqual(['index.js']);
+  });
 });
 
 test('A.txt and a.txt both survive on a case-insensitive disk', async () => {

@@ -4,11 +4,14 @@ import type { ScreenGrabber, ScreenSource } from '../../screen-source';
 import { createGrabber, openCaptureDevice } from '../../screen/capture-device';
 import { openWasapiRecorder } from '../audio/wasapi-recorder';
 import { enablePerMonitorDpiAwareness } from '../dpi-awareness';
-import { user32 } from '../win32';
+import { kernel32, user32 } from '../win32';
 import { getOutputIndex } from './dxgi-outputs';
 
+const SetThreadExecutionState = kernel32.func('DWORD __stdcall SetThreadExecutionState(DWORD state)');
 const GetLastInputInfo = user32.func('int __stdcall GetLastInputInfo(void *info)');
 
+/** ES_CONTINUOUS, ES_DISPLAY_REQUIRED and ES_SYSTEM_REQUIRED. */
+const STAY_AWAKE_STATE = 0x8000_0003;
 /** Opening blocks until the output presents an image, which a sleeping monitor never does. */
 const DUPLICATION_OPEN_TIMEOUT_MS = 2_000;
 const INPUT_POLL_INTERVAL_MS = 15;
@@ -57,6 +60,8 @@ export const windowsScreenSource: ScreenSource = {
   openGrabber(bounds, isHardwareAllowed) {
     // Otherwise Windows scales coordinates, and `bounds` is in physical pixels.
     enablePerMonitorDpiAwareness();
+    // A display that has turned off delivers no image. The request ends with this process.
+    SetThreadExecutionState(STAY_AWAKE_STATE);
     return isHardwareAllowed
       ? openDuplicationGrabber(bounds).catch(() => openGdiGrabber(bounds))
       : openGdiGrabber(bounds);

@@ -2,7 +2,7 @@ import { build, type BuildOptions } from 'esbuild';
 import { readdirSync } from 'node:fs';
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
-import writeFileAtomic from 'write-file-atomic';
+import { replaceFile } from '../src/storage/replace-file';
 
 export const COMPANION_DIRECTORY = path.resolve(__dirname, '..');
 
@@ -24,7 +24,7 @@ async function writeBundle(options: BuildOptions, outputDirectory: string): Prom
     write: false,
   });
   await mkdir(outputDirectory, { recursive: true });
-  await Promise.all(outputFiles.map((file) => writeFileAtomic(file.path, file.text, { fsync: false })));
+  for (const file of outputFiles) replaceFile(file.path, file.text, { fsync: false });
 }
 
 /** Bundles Node programs. `outputDirectory` must be inside the checkout, where koffi and node-av resolve. */

@@ -1,6 +1,6 @@
 import { readFile, rm } from 'node:fs/promises';
 import path from 'node:path';
-import writeFileAtomic from 'write-file-atomic';
+import { replaceFile } from './storage/replace-file';
 import { PRIVATE_FILE_MODE } from './storage/stored-file';
 import { sendWindowCommand } from './window/send-window-command';
 
@@ -23,6 +23,6 @@ export async function findRunningInstance(dataDirectory: string): Promise<string
 /** Returns the function that removes the registration. */
 export async function registerInstance(dataDirectory: string, windowUrl: string): Promise<() => Promise<void>> {
   const filePath = path.join(dataDirectory, INSTANCE_FILE_NAME);
-  await writeFileAtomic(filePath, windowUrl, { mode: PRIVATE_FILE_MODE, fsync: false });
+  replaceFile(filePath, windowUrl, { mode: PRIVATE_FILE_MODE, fsync: false });
   return () => rm(filePath, { force: true });
 }

@@ -1,8 +1,8 @@
 import { parseJson } from '@pc-mouse-control/protocol/messages/message';
 import { createNanoEvents } from 'nanoevents';
 import { readFileSync, renameSync } from 'node:fs';
-import writeFileAtomic from 'write-file-atomic';
 import * as z from 'zod/mini';
+import { replaceFile } from './replace-file';
 
 export const STORED_FORMAT_VERSION = 1;
 export const PRIVATE_FILE_MODE = 0o600;
@@ -42,7 +42,7 @@ export class StoredFile<Value> {
     if (this.problem === null) {
       const envelope = { version: STORED_FORMAT_VERSION, data: z.encode(this.schema, value) };
       const text = `${JSON.stringify(envelope, null, 2)}\n`;
-      this.runFileOperation(() => writeFileAtomic.sync(this.filePath, text, { mode: PRIVATE_FILE_MODE }));
+      this.runFileOperation(() => replaceFile(this.filePath, text, { mode: PRIVATE_FILE_MODE }));
     }
     this.value = value;
     this.events.emit('change');

@@ -20,6 +20,7 @@ const KEYS: Record<string, [number, number, number?]> = {
   simulatedShift: [0xa0, 0x22a],
   ctrl: [0xa2, 0x1d],
   simulatedCtrl: [0xa2, 0x21d],
+  alt: [0xa4, 0x38],
   rightAlt: [0xa5, 0x38, 1],
   circumflex: [0xdc, 0x29],
   unknown: [0xff, 0x6f],
@@ -128,6 +129,12 @@ describe('AltGr', () => {
     keyboard.sendKeys(...ALT_GRAPH_UP, 'q');
     expect(keyboard.locallyHeldKeys.size).toBe(0);
     expect(keyboard.getText()).toBe('q');
+  });
+
+  test('Ctrl+Alt selects the same text, and keeps the letter of a key without any', () => {
+    const keyboard = createKeyboard();
+    keyboard.sendKeys('+ctrl', '+alt', 'q', 'z');
+    expect(keyboard.getText()).toBe('@z');
   });
 
   test('the right Alt of a layout without AltGr is Alt', () => {

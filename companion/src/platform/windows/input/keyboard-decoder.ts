@@ -147,18 +147,26 @@ export class KeyboardDecoder {
   }
 
   private resolveText({ vkCode, scanCode }: KeyboardHookEvent): string {
-    const modifiers = [...this.heldKeys.values()];
+    const modifiers = new Set(this.heldKeys.values());
+    const press = { virtualKey: vkCode, scanCode, isShiftHeld: modifiers.has('shift') };
+    // Windows treats Ctrl+Alt as AltGr on the keys that have a character on that level.
+    if (modifiers.has('ctrl') && modifiers.has('alt') && !modifiers.has('meta')) {
+      const text = this.translatePress({ ...press, isAltGraphHeld: true });
+      if (text !== null) return text;
+    }
     // A shortcut keeps its letter, and neither takes nor leaves an accent.
-    const isShortcut = modifiers.some((modifier) => modifier === 'ctrl' || modifier === 'alt' || modifier === 'meta');
+    const isShortcut = modifiers.has('ctrl') || modifiers.has('alt') || modifiers.has('meta');
     if (isShortcut) this.discardPendingAccent();
-    const { text, isDeadKey } = this.dependencies.layout.translateKey({
-      virtualKey: vkCode,
-      scanCode,
-      isShiftHeld: modifiers.includes('shift'),
-      isAltGraphHeld: this.isAltGraphHeld,
-    });
-    if (text !== '') this.pendingAccent = isDeadKey ? text : '';
-    if (isShortcut && isDeadKey) this.discardPendingAccent();
+    const text = this.translatePress({ ...press, isAltGraphHeld: this.isAltGraphHeld });
+    if (isShortcut && this.pendingAccent !== '') this.discardPendingAccent();
+    return text ?? '';
+  }
+
+  /** Returns `null` when the layout has no character for `press`, and `''` for a dead key. */
+  private translatePress(press: KeyPress): string | null {
+    const { text, isDeadKey } = this.dependencies.layout.translateKey(press);
+    if (text === '') return null;
+    this.pendingAccent = isDeadKey ? text : '';
     // Escape returns a pending accent along with its control character, and should only cancel it.
     return isDeadKey || /\p{Cc}/u.test(text) ? '' : text;
   }

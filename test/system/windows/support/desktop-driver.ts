@@ -143,6 +143,9 @@ const methods = {
   disableMouseHooks: () =>
     void (chainEndHook = SetWindowsHookExW(WH_MOUSE_LL, chainEndProcedure, GetModuleHandleW(null), 0)),
   enableMouseHooks: () => void UnhookWindowsHookEx(chainEndHook),
+  /** Posts a message past the hooks, as some touchpad drivers do. */
+  postMessage: (className: string, messageId: number, wParam: number) =>
+    void PostMessageW(FindWindowExW(null, null, className, null), messageId, wParam, 0),
   announceDesktopSwitch: () => void NotifyWinEvent(EVENT_SYSTEM_DESKTOPSWITCH, editWindow, 0, 0),
   announceDisplayChange: () => void PostMessageW(findTrayWindow(), WM_DISPLAYCHANGE, 0, 0),
 

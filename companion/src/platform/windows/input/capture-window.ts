@@ -11,7 +11,8 @@ import {
   WS_POPUP,
 } from '../native-window';
 import { subscribeToSessionChanges, WM_WTSSESSION_CHANGE } from '../screen-lock';
-import { user32, type Handle } from '../win32';
+import { user32, type Handle, type IntPtr } from '../win32';
+import { WM_MOUSEHWHEEL, WM_MOUSEWHEEL } from './mouse-decoder';
 
 const WS_EX_LAYERED = 0x80000;
 const LWA_ALPHA = 0x2;
@@ -41,6 +42,7 @@ const SetLayeredWindowAttributes = user32.func(
 );
 const ShowWindow = user32.func('BOOL __stdcall ShowWindow(HWND, int)');
 const SetCursor = user32.func('HANDLE __stdcall SetCursor(HANDLE)');
+const GetMessageExtraInfo = user32.func('LPARAM __stdcall GetMessageExtraInfo()');
 const RegisterRawInputDevices = user32.func(
   'BOOL __stdcall RegisterRawInputDevices(const RAWINPUTDEVICE *, UINT, UINT)',
 );
@@ -56,6 +58,8 @@ export interface CaptureWindowHandlers {
   handleDesktopSwitch(): void;
   handleRawInput(): void;
   handleTimeout(): void;
+  /** Some touchpad and mouse drivers bypass the hooks, and send their scrolling to the window under the cursor. */
+  handleWheel(message: number, mouseData: number, extraInfo: IntPtr): void;
 }
 
 function subscribeToWinEvent(event: number, handleEvent: () => void): () => void {
@@ -79,7 +83,7 @@ export class CaptureWindow {
     this.window = new NativeWindow(
       { name: 'PcMouseControlCapture' },
       { style: WS_POPUP, extendedStyle: WS_EX_TOPMOST | WS_EX_TOOLWINDOW | WS_EX_NOACTIVATE | WS_EX_LAYERED },
-      (message) => this.handleMessage(message),
+      (message, wParam) => this.handleMessage(message, wParam),
     );
     SetLayeredWindowAttributes(this.window.handle, 0, MINIMUM_ALPHA, LWA_ALPHA);
     this.unsubscribers = [
@@ -116,12 +120,16 @@ export class CaptureWindow {
     this.window.destroy();
   }
 
-  private handleMessage(message: number): number | undefined {
+  private handleMessage(message: number, wParam: IntPtr): number | undefined {
     switch (message) {
       case WM_SETCURSOR:
         SetCursor(null);
         return 1;
       case WM_CLOSE:
+        return 0;
+      case WM_MOUSEWHEEL:
+      case WM_MOUSEHWHEEL:
+        this.handlers.handleWheel(message, Number(BigInt.asUintN(32, BigInt(wParam))), GetMessageExtraInfo());
         return 0;
       case WM_TIMER:
         this.window.stopTimer();

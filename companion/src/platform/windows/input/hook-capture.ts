@@ -49,6 +49,9 @@ export class HookCapture implements CaptureBackend {
     handleDesktopSwitch: () => this.handleDesktopSwitch(),
     handleRawInput: () => this.hookMonitor.handleRawInput(),
     handleTimeout: () => this.hookMonitor.handleTimeout(),
+    handleWheel: (message, mouseData, extraInfo) => {
+      if (extraInfo !== this.injectionMarker) this.mouse.handleWheel(message, mouseData);
+    },
   });
 
   constructor(

@@ -10,10 +10,10 @@ const WM_RBUTTONDOWN = 0x204;
 const WM_RBUTTONUP = 0x205;
 const WM_MBUTTONDOWN = 0x207;
 const WM_MBUTTONUP = 0x208;
-const WM_MOUSEWHEEL = 0x20a;
+export const WM_MOUSEWHEEL = 0x20a;
 const WM_XBUTTONDOWN = 0x20b;
 const WM_XBUTTONUP = 0x20c;
-const WM_MOUSEHWHEEL = 0x20e;
+export const WM_MOUSEHWHEEL = 0x20e;
 
 const BUTTON_MESSAGES = new Map<number, { button: MouseButton | 'extra'; isDown: boolean }>([
   [WM_LBUTTONDOWN, { button: 'left', isDown: true }],
@@ -97,14 +97,18 @@ export class MouseDecoder {
     if (message === WM_MOUSEMOVE) {
       return this.anchor === null ? this.handleLocalMove(event) : this.handleCapturedMove(event, this.anchor);
     }
-    const highWord = event.mouseData >> 16;
-    if (message === WM_MOUSEWHEEL) return this.sink.handleScroll(0, -highWord / WHEEL_DELTA);
-    if (message === WM_MOUSEHWHEEL) return this.sink.handleScroll(highWord / WHEEL_DELTA, 0);
+    if (message === WM_MOUSEWHEEL || message === WM_MOUSEHWHEEL) return this.handleWheel(message, event.mouseData);
     const change = BUTTON_MESSAGES.get(message);
     if (change === undefined) return 'pass';
     if (change.isDown) this.wasButtonPressed = true;
-    const extraButton = highWord === XBUTTON1 ? 'back' : 'forward';
+    const extraButton = event.mouseData >> 16 === XBUTTON1 ? 'back' : 'forward';
     return this.sink.handleButton(change.button === 'extra' ? extraButton : change.button, change.isDown);
+  }
+
+  /** The high word of `mouseData` is the signed wheel delta, as in the `wParam` of a wheel message. */
+  handleWheel(message: number, mouseData: number): Disposition {
+    const notches = (mouseData >> 16) / WHEEL_DELTA;
+    return message === WM_MOUSEWHEEL ? this.sink.handleScroll(0, -notches) : this.sink.handleScroll(notches, 0);
   }
 
   private handleLocalMove(event: MouseHookEvent): Disposition {

@@ -13,6 +13,7 @@ import {
 
 const START = { x: 300, y: 200 };
 const ANCHOR = { x: 640, y: 400 };
+const WM_MOUSEWHEEL = 0x20a;
 
 let desktop: WindowsDesktop;
 let host: PlatformHost;
@@ -124,6 +125,12 @@ describe('capture', () => {
     expect(await desktop.driver.getInputMessages()).toEqual([]);
   });
 
+  test('reports scrolling that a driver posts to the window under the cursor', async () => {
+    await startCapture();
+    await desktop.driver.postMessage(CAPTURE_WINDOW_CLASS, WM_MOUSEWHEEL, (-30 << 16) >>> 0);
+    await waitForEvents('input', [{ t: 'scroll', dx: 0, dy: 0.25 }]);
+  });
+
   test('resolves Shift, Caps Lock, the keypad and key repeat', async () => {
     await startCapture();
     await desktop.sendKeys('+ShiftLeft', 'KeyA', 'Digit1', '-ShiftLeft', 'CapsLock', 'KeyB', 'CapsLock', 'KeyC');
@@ -217,6 +224,13 @@ describe('injection', () => {
     await host.callPlatform('injector', 'typeText', 'Größe 🙂\nмир');
     await host.callPlatform('injector', 'setKey', 'ShiftLeft', false);
     await waitForEditText('Größe 🙂\r\nмир');
+  });
+
+  test('text of several batches is typed exactly, before a later key', async () => {
+    const text = 'Größe 🙂 '.repeat(12);
+    await host.callPlatform('injector', 'typeText', text);
+    for (const isDown of [true, false]) await host.callPlatform('injector', 'setKey', 'KeyA', isDown);
+    await waitForEditText(`${text}a`);
   });
 
   test('physical keys edit the text, and an unknown code is ignored', async () => {

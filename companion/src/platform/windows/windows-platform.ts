@@ -3,6 +3,7 @@ import path from 'node:path';
 import { WorkerInputCapture } from '../capture/worker-input-capture';
 import type { CompanionPlatform } from '../companion-platform';
 import type { Tray } from '../shell';
+import { disableQuickEdit } from './console-mode';
 import { dpapiSecretProtector } from './dpapi-secret-protector';
 import { enablePerMonitorDpiAwareness } from './dpi-awareness';
 import { createInjectionMarker } from './input/input-records';
@@ -43,8 +44,13 @@ export async function createWindowsPlatform(options: { bundleDirectory: string }
     throw error;
   });
 
+  const injector = new WindowsInjector(injectionMarker);
+  const restoreConsoleMode = disableQuickEdit();
+
   async function closePlatform(): Promise<void> {
     process.off('exit', closePlatform);
+    injector.close();
+    restoreConsoleMode();
     await Promise.all([capture.close(), uiThread.close()]);
   }
   // Node joins its workers on exit, and cannot interrupt one that waits for a window message.
@@ -53,7 +59,7 @@ export async function createWindowsPlatform(options: { bundleDirectory: string }
   return {
     desktop,
     capture,
-    injector: new WindowsInjector(injectionMarker),
+    injector,
     clipboard: createWindowsClipboard(uiThread),
     shell: createWindowsShell(uiThread),
     prompts: new WindowsPrompts(uiThread),

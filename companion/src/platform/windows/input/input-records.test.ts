@@ -59,3 +59,7 @@ test('a character outside the BMP is two packets', () => {
 test('CRLF is one press of Enter', () => {
   expect(createTextRecords('\r\n')).toEqual([createKeyRecord(0x0d, 0x1c, true), createKeyRecord(0x0d, 0x1c, false)]);
 });
+
+test('a lone space is a press of the Space key', () => {
+  expect(createTextRecords(' ')).toEqual([createKeyRecord(0x20, 0x39, true), createKeyRecord(0x20, 0x39, false)]);
+});

@@ -1,7 +1,7 @@
 import { clampNumber, clampPoint, type Point, type Rectangle } from '@pc-mouse-control/protocol/geometry';
 import type { MouseButton } from '@pc-mouse-control/protocol/messages/input';
 import { randomInt } from 'node:crypto';
-import { VK_NUMLOCK, VK_PAUSE, VK_RETURN, VK_TAB } from './virtual-keys';
+import { VK_NUMLOCK, VK_PAUSE, VK_RETURN, VK_SPACE, VK_TAB } from './virtual-keys';
 
 export const WHEEL_DELTA = 120;
 export const XBUTTON1 = 0x1;
@@ -56,6 +56,8 @@ const CONTROL_CHARACTER_KEYS = new Map([
   ['\n', { virtualKey: VK_RETURN, scanCode: 0x1c }],
   ['\t', { virtualKey: VK_TAB, scanCode: 0x0f }],
 ]);
+/** A lone space is a keystroke, which also presses a focused button or pauses a video. A packet does neither. */
+const SPACE_KEY = { virtualKey: VK_SPACE, scanCode: 0x39 };
 
 /** Returns a `dwExtraInfo` that identifies this process's input. Mouse events keep only its low 32 bits. */
 export function createInjectionMarker(): number {
@@ -121,7 +123,7 @@ export function createTextRecords(text: string): InputRecord[] {
     .replace(/\r\n?/g, '\n')
     .split('')
     .flatMap((unit): InputRecord[] => {
-      const key = CONTROL_CHARACTER_KEYS.get(unit);
+      const key = text === ' ' ? SPACE_KEY : CONTROL_CHARACTER_KEYS.get(unit);
       if (key) return [true, false].map((isDown) => createKeyRecord(key.virtualKey, key.scanCode, isDown));
       const wScan = unit.charCodeAt(0);
       return [0, KEYEVENTF_KEYUP].map((upFlag) => ({ ki: { wVk: 0, wScan, dwFlags: KEYEVENTF_UNICODE | upFlag } }));

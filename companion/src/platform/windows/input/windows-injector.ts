@@ -3,13 +3,8 @@ import type { MouseButton } from '@pc-mouse-control/protocol/messages/input';
 import { KEYS_BY_CODE } from '../../capture/key-codes';
 import type { InputInjector } from '../../input';
 import { getCursorPosition, GetSystemMetrics } from '../win32';
-import {
-  createButtonRecord,
-  createKeyRecord,
-  createMoveRecord,
-  createTextRecords,
-  WheelAccumulator,
-} from './input-records';
+import { createButtonRecord, createKeyRecord, createMoveRecord, WheelAccumulator } from './input-records';
+import { KeyQueue } from './key-queue';
 import { getVirtualKey } from './keyboard-layout';
 import { sendInput } from './send-input';
 import { VIRTUAL_KEYS_BY_CODE } from './virtual-keys';
@@ -32,6 +27,7 @@ function getVirtualScreen(): Rectangle {
 /** Every event carries `marker` as its `dwExtraInfo`, by which the capture thread recognizes it. */
 export class WindowsInjector implements InputInjector {
   private readonly wheel = new WheelAccumulator();
+  private readonly keyQueue = new KeyQueue((records) => sendInput(records, this.marker));
 
   constructor(private readonly marker: number) {}
 
@@ -56,10 +52,14 @@ export class WindowsInjector implements InputInjector {
     const scanCode = KEYS_BY_CODE.get(code)?.scanCode;
     if (scanCode === undefined) return;
     const virtualKey = VIRTUAL_KEYS_BY_CODE.get(code) ?? getVirtualKey(scanCode);
-    sendInput([createKeyRecord(virtualKey, scanCode, isDown)], this.marker);
+    this.keyQueue.addKey(createKeyRecord(virtualKey, scanCode, isDown));
   }
 
   typeText(text: string): void {
-    sendInput(createTextRecords(text), this.marker);
+    this.keyQueue.addText(text);
+  }
+
+  close(): void {
+    this.keyQueue.close();
   }
 }

@@ -3,10 +3,13 @@ import { MAX_DEVICE_NAME_LENGTH, MAX_TEXT_LENGTH } from '../limits';
 
 const MAX_ID_LENGTH = 128;
 const CONTROL_CHARACTERS = /[\p{Cc}\u2028\u2029\u202a-\u202e\u2066-\u2069]/gu;
+const UNPAIRED_SURROGATES = /\p{Cs}/gu;
 
 /** Returns a bounded single-line name without terminal escapes or text direction overrides. */
 export function sanitizeDeviceName(name: string): string {
-  return name.replace(CONTROL_CHARACTERS, ' ').trim().slice(0, MAX_DEVICE_NAME_LENGTH);
+  const shortName = name.replace(CONTROL_CHARACTERS, ' ').trim().slice(0, MAX_DEVICE_NAME_LENGTH);
+  // The cut can fall inside a surrogate pair or after a space.
+  return shortName.replace(UNPAIRED_SURROGATES, '').trim();
 }
 
 export function createHexField(byteCount: number): z.ZodMiniString<string> {

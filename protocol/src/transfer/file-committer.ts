@@ -1,27 +1,23 @@
-import type { Scheduler } from '../scheduler';
 import { getDuplicateName } from './file-name';
 import { FileError, type FileSystem, type NamedFile } from './file-system';
 import type { Transfer } from './transfer';
 
 const MAX_DUPLICATE_INDEX = 99_999;
-/** After a pause the user may have deleted files, so the numbering starts from the plain name again. */
-export const DUPLICATE_INDEX_LIFETIME_MS = 2_000;
 
-/** Gives verified files their first free name. Consecutive files with one name continue the numbering. */
+/** Gives a verified file its name if that is free, and otherwise the next free number for that name. */
 export class FileCommitter {
-  private readonly nextIndexesByName = new Map<string, number>();
-  private lastCommitAtMs = 0;
+  /** Without it, N files with one name would take N² attempts. */
+  private readonly lastIndexesByName = new Map<string, number>();
 
-  constructor(private readonly dependencies: { fileSystem: FileSystem; scheduler: Scheduler }) {}
+  constructor(private readonly fileSystem: FileSystem) {}
 
   async commitFile(partialUri: string, { name, modifiedAtMs }: Transfer): Promise<NamedFile> {
-    const { fileSystem, scheduler } = this.dependencies;
-    if (scheduler.getMonotonicMs() - this.lastCommitAtMs >= DUPLICATE_INDEX_LIFETIME_MS) this.nextIndexesByName.clear();
-    for (let index = this.nextIndexesByName.get(name) ?? 0; index <= MAX_DUPLICATE_INDEX; index++) {
-      const file = await fileSystem.commitPartialFile(partialUri, getDuplicateName(name, index), modifiedAtMs);
+    const lastIndex = this.lastIndexesByName.get(name) ?? 0;
+    for (let index = 0; index <= MAX_DUPLICATE_INDEX; index = Math.max(index, lastIndex) + 1) {
+      const file = await this.fileSystem.commitPartialFile(partialUri, getDuplicateName(name, index), modifiedAtMs);
       if (file === null) continue;
-      if (index > 0) this.nextIndexesByName.set(name, index + 1);
-      this.lastCommitAtMs = scheduler.getMonotonicMs();
+      if (index === 0) this.lastIndexesByName.delete(name);
+      else this.lastIndexesByName.set(name, index);
       return file;
     }
     throw new FileError('ioError', `more than ${MAX_DUPLICATE_INDEX} duplicates of ${name}`);

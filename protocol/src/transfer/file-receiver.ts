@@ -30,7 +30,7 @@ export class FileReceiver {
     private readonly peerId: string,
     private readonly dependencies: ReceiveDependencies,
   ) {
-    this.committer = new FileCommitter(dependencies);
+    this.committer = new FileCommitter(dependencies.fileSystem);
   }
 
   /** Asks for the interrupted files, so that none waits for a sender that has dropped it. */

@@ -1,5 +1,4 @@
 import { MAX_FILE_CHUNK_BYTES } from '../limits';
-import type { Scheduler } from '../scheduler';
 import { FileError, type FileSystem, type FileWriter } from './file-system';
 import { ignoreError, TransferError, type Transfer } from './transfer';
 import type { TransferHistory } from './transfer-history';
@@ -7,7 +6,6 @@ import type { TransferHistory } from './transfer-history';
 export interface ReceiveDependencies {
   history: TransferHistory;
   fileSystem: FileSystem;
-  scheduler: Scheduler;
   getReceiveDirectoryUri(): string | null;
 }
 

@@ -66,7 +66,6 @@ export function createStores(platform: PhonePlatform): Stores {
   });
   const control = new ControlStore({ ...dependencies, isViewing: () => remoteView.isViewing });
   const pairing = new PairingStore(dependencies);
-  manageBackgroundExecution(dependencies);
 
   const transfers = new TransferStore({
     platform,
@@ -80,6 +79,7 @@ export function createStores(platform: PhonePlatform): Stores {
     getReceiveDirectoryUri: () => settings.values.receiveDirectoryUri,
     saveReceiveDirectoryUri: (receiveDirectoryUri) => settings.updateSettings({ receiveDirectoryUri }),
   });
+  manageBackgroundExecution({ ...dependencies, transfers });
   devices.events.on('pcRemove', (pcId) => {
     transfers.removePcTransfers(pcId).catch(() => notices.showCode('deleteFailed'));
   });

@@ -11,6 +11,7 @@ export class FakeForegroundService implements ForegroundService {
   /** `null` while the service is stopped. */
   notification: NotificationContent | null = null;
   transferNotification: TransferNotification | null = null;
+  isCpuKeptAwake = false;
   /** While set, a stopped service refuses to start. */
   isStartRefused = false;
 
@@ -22,6 +23,10 @@ export class FakeForegroundService implements ForegroundService {
 
   stop(): void {
     this.notification = null;
+  }
+
+  setKeepCpuAwake(isAwake: boolean): void {
+    this.isCpuKeptAwake = isAwake;
   }
 
   showTransferNotification(notification: TransferNotification): void {

@@ -17,6 +17,8 @@ export interface ForegroundService {
   /** Starts the service or updates its notification. Resolves to `false` when Android refuses a background start. */
   start(content: NotificationContent): Promise<boolean>;
   stop(): void;
+  /** Otherwise the CPU suspends between packets while the screen is off, which stops the scheduler and its clock. */
+  setKeepCpuAwake(isAwake: boolean): void;
   showTransferNotification(notification: TransferNotification): void;
   hideTransferNotification(): void;
 }

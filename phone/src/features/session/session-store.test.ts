@@ -187,6 +187,30 @@ describe('background execution', () => {
     expect(phone.platform.accessibility.isScreenKeptOn).toBe(false);
   });
 
+  test('the CPU is kept awake while reconnecting, and neither while connected nor after the last attempt', async () => {
+    const { foregroundService } = phone.platform;
+    expect(foregroundService.isCpuKeptAwake).toBe(false);
+
+    await stopPc();
+    expect(foregroundService.isCpuKeptAwake).toBe(true);
+
+    await phone.advanceTime(60_000);
+    expect([session.state, foregroundService.isCpuKeptAwake]).toEqual(['failed', false]);
+  });
+
+  test('the CPU is kept awake while a transfer runs, and not while one waits', () => {
+    const { foregroundService } = phone.platform;
+    const setTransferState = (state) =>
+      phone.stores.transfers.list.applyChange({ updatedRows: [{ id: 'transfer', state }], removedIds: [] });
+
+    const wakeStates = ['queued', 'running', 'done'].map((state) => {
+      setTransferState(state);
+      return foregroundService.isCpuKeptAwake;
+    });
+
+    expect(wakeStates).toEqual([false, true, false]);
+  });
+
   test('discovery stops while the app is connected in the background', async () => {
     phone.platform.device.setForeground(false);
     await phone.advanceTime();

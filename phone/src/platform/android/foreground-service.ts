@@ -9,6 +9,7 @@ export function createForegroundService(native: NativeModules['AndroidForeground
     events,
     start: ({ title, text }) => native.start(title, text),
     stop: () => native.stop(),
+    setKeepCpuAwake: (isAwake) => native.setKeepCpuAwake(isAwake),
     showTransferNotification: ({ title, text, progressPercent }) =>
       native.showTransferNotification(title, text, progressPercent),
     hideTransferNotification: () => native.hideTransferNotification(),

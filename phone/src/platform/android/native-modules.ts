@@ -98,6 +98,7 @@ export interface NativeModules {
   AndroidForegroundService: NativeEmitter<{ onDisconnectRequest: void }> & {
     start(title: string, text: string): Promise<boolean>;
     stop(): void;
+    setKeepCpuAwake(isAwake: boolean): void;
     showTransferNotification(title: string, text: string, progressPercent: number | null): void;
     hideTransferNotification(): void;
   };

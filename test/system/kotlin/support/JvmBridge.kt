@@ -116,7 +116,7 @@ fun main(paths: Array<String>) {
         EventSink { name, body -> postMessage(mapOf("event" to "$target.$name", "body" to body)) }
     val targets = mapOf(
         "recorder" to recorder,
-        "webSockets" to WebSockets(createSink("webSockets"), recorder, recorder::recordOccupancy),
+        "webSockets" to WebSockets(createSink("webSockets"), recorder),
         "datagrams" to DatagramSockets("127.0.0.1", createSink("datagrams"), recorder, recorder::recordOccupancy),
         "files" to FileStreams(PathOpener),
     )

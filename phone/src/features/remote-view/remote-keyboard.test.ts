@@ -20,6 +20,19 @@ test('Backspace keeps working with nothing typed', () => {
   expect(keys).toEqual(Array(200).fill('Backspace'));
 });
 
+test('Backspace repeats once for each deletion when the field discards the restored padding', () => {
+  const initialText = keyboard.fieldText;
+  for (let count = 1; count <= 60; count++) keyboard.setFieldText(initialText.slice(0, -count));
+  expect(keys).toEqual(Array(60).fill('Backspace'));
+});
+
+test('a long text is not typed again when the field discards the restored padding', () => {
+  const longText = keyboard.fieldText + 'a'.repeat(3_000);
+  keyboard.setFieldText(longText);
+  keyboard.setFieldText(`${longText}b`);
+  expect(keys.slice(1)).toEqual(['b']);
+});
+
 test('a corrected word is deleted and typed again', () => {
   appendText('teh');
   replaceEnd(2, 'he');

@@ -12,12 +12,34 @@ const MAX_FIELD_LENGTH = 2_000;
 /** The hidden field's `maxLength`, which keeps a paste within one message. */
 export const FIELD_LENGTH_LIMIT = MAX_TEXT_LENGTH;
 
+interface TextEdit {
+  deletedText: string;
+  insertedText: string;
+}
+
+function computeEdit(oldText: string, newText: string): TextEdit {
+  const oldCharacters = [...oldText];
+  const newCharacters = [...newText];
+  let commonCount = 0;
+  while (commonCount < oldCharacters.length && oldCharacters[commonCount] === newCharacters[commonCount]) commonCount++;
+  return {
+    deletedText: oldCharacters.slice(commonCount).join(''),
+    insertedText: newCharacters.slice(commonCount).join(''),
+  };
+}
+
+function getEditLength({ deletedText, insertedText }: TextEdit): number {
+  return deletedText.length + insertedText.length;
+}
+
 /** Turns edits of a hidden text field, and the keys of the extra row, into the PC's key input. */
 export class RemoteKeyboard {
   /** The hidden field's value. Its caret stays at the end. */
   fieldText = FIELD_PADDING;
   /** These apply to the next key only. */
   latchedModifiers: Modifier[] = [];
+  /** The text of the field's last change, which differs from `fieldText` just after the padding was restored. */
+  private reportedText = FIELD_PADDING;
 
   constructor(private readonly sendMessage: (message: Message) => void) {
     makeAutoObservable(this);
@@ -25,6 +47,7 @@ export class RemoteKeyboard {
 
   reset(): void {
     this.fieldText = FIELD_PADDING;
+    this.reportedText = FIELD_PADDING;
     this.latchedModifiers = [];
   }
 
@@ -43,15 +66,15 @@ export class RemoteKeyboard {
   }
 
   setFieldText(text: string): void {
-    const oldCharacters = [...this.fieldText];
-    const newCharacters = [...text];
-    let commonCount = 0;
-    while (commonCount < oldCharacters.length && oldCharacters[commonCount] === newCharacters[commonCount])
-      commonCount++;
+    // Android discards a new value that a keystroke overtakes, so `text` can be an edit of either text.
+    const valueEdit = computeEdit(this.fieldText, text);
+    const reportedEdit = computeEdit(this.reportedText, text);
+    const { deletedText, insertedText } =
+      getEditLength(reportedEdit) < getEditLength(valueEdit) ? reportedEdit : valueEdit;
+    this.reportedText = text;
 
-    const deletedCount = countGraphemes(oldCharacters.slice(commonCount).join(''));
+    const deletedCount = countGraphemes(deletedText);
     for (let index = 0; index < deletedCount; index++) this.pressKey('Backspace');
-    const insertedText = newCharacters.slice(commonCount).join('');
     if (insertedText !== '') this.sendKey('', insertedText);
     this.fieldText = text.length < MIN_FIELD_LENGTH || text.length > MAX_FIELD_LENGTH ? FIELD_PADDING : text;
   }

@@ -17,7 +17,8 @@ const AppContent = observer(function AppContent(): ReactNode {
   if (storage.loadState !== 'ready') return <StartupScreen />;
   return (
     <>
-      <View aria-hidden={remoteView.isViewing} style={{ flex: 1 }}>
+      {/* A flattened view would be created when `aria-hidden` changes, which detaches the native screens. */}
+      <View aria-hidden={remoteView.isViewing} collapsable={false} style={{ flex: 1 }}>
         <RootNavigator />
       </View>
       <RemoteViewer />

@@ -5,6 +5,9 @@ import { scheduleInterval, type Scheduler } from '@pc-mouse-control/protocol/sch
 import type { AudioPlayer, VideoDecoder } from '../../platform/media';
 import { SAMPLE_INTERVAL_MS, StreamStatistics, type StreamSample, type ViewStatistics } from './stream-statistics';
 
+/** Decoder resets in a row, with no frame shown between them, after which the stream counts as undecodable. */
+const MAX_DECODER_RESETS = 8;
+
 export interface MediaReceiverDependencies {
   clientSession: ClientSession;
   scheduler: Scheduler;
@@ -15,6 +18,7 @@ export interface MediaReceiverDependencies {
 export interface MediaListener {
   isAudioOn(): boolean;
   onKeyFrame(videoSize: Size): void;
+  onDecoderFailure(): void;
   onSample(sample: StreamSample, statistics: ViewStatistics): void;
 }
 
@@ -22,6 +26,7 @@ export interface MediaListener {
 export function startMediaReceiver(dependencies: MediaReceiverDependencies, listener: MediaListener): () => void {
   const { clientSession, scheduler, videoDecoder, audioPlayer } = dependencies;
   const statistics = new StreamStatistics();
+  let decoderResetCount = 0;
 
   const handleMedia = (header: MediaHeader, payload: Uint8Array): void => {
     if (header.t === 'audioFrame') {
@@ -38,12 +43,14 @@ export function startMediaReceiver(dependencies: MediaReceiverDependencies, list
   const cleanups = [
     clientSession.events.on('media', handleMedia),
     clientSession.events.on('roundTrip', (roundTripMs) => statistics.recordRoundTrip(roundTripMs)),
-    videoDecoder.events.on('frameRender', (timestampUs) =>
-      statistics.recordRender(timestampUs, scheduler.getMonotonicMs()),
-    ),
+    videoDecoder.events.on('frameRender', (timestampUs) => {
+      decoderResetCount = 0;
+      statistics.recordRender(timestampUs, scheduler.getMonotonicMs());
+    }),
     videoDecoder.events.on('keyFrameNeeded', () => {
       statistics.forgetUnrenderedFrames();
-      clientSession.send({ t: 'keyFrameRequest' });
+      if (++decoderResetCount < MAX_DECODER_RESETS) clientSession.send({ t: 'keyFrameRequest' });
+      else listener.onDecoderFailure();
     }),
     scheduleInterval(scheduler, SAMPLE_INTERVAL_MS, () => {
       clientSession.sendPing();

@@ -29,6 +29,10 @@ const END_TEXT: Record<ViewEndReason, { title: string; message: string }> = {
     title: 'The PC couldn’t share its screen',
     message: 'Try again. If it fails again, restart the PC app.',
   },
+  decoderFailed: {
+    title: 'This phone couldn’t play the picture',
+    message: 'Quality is now Low. Close other video apps and try again.',
+  },
   connectionLost: { title: 'The connection was lost', message: 'Request control again once the PC is connected.' },
 };
 

@@ -156,6 +156,11 @@ describe('while viewing', () => {
     expect(findLastMessage('keyFrameRequest')).toBeDefined();
   });
 
+  test('a decoder that never shows a frame ends the view with its reason', () => {
+    for (let index = 0; index < 8; index++) videoDecoder.events.emit('keyFrameNeeded');
+    expect(store).toMatchObject({ isViewing: false, endReason: 'decoderFailed', quality: 'low' });
+  });
+
   test('the stream pauses in the background and resumes in front', async () => {
     for (const isInForeground of [false, true]) {
       device.isInForeground = () => isInForeground;

@@ -17,7 +17,7 @@ export type Approval = 'none' | 'pending' | 'approved' | 'denied' | 'timedOut';
 export type ViewMode = 'touch' | 'cursor' | 'keyboard';
 export type QualityChoice = VideoQuality | 'auto';
 /** Why the last request or view ended, unless the user ended it on this phone. */
-export type ViewEndReason = ViewStopReason | 'denied' | 'timeout' | 'busy' | 'connectionLost';
+export type ViewEndReason = ViewStopReason | 'denied' | 'timeout' | 'busy' | 'connectionLost' | 'decoderFailed';
 
 export interface RemoteViewDependencies extends MediaReceiverDependencies {
   getRandomBytes: GetRandomBytes;
@@ -202,10 +202,17 @@ export class RemoteViewStore {
       this.stopMediaReceiver ??= startMediaReceiver(this.dependencies, {
         isAudioOn: () => this.audioOn,
         onKeyFrame: (videoSize) => this.viewport.setVideoSize(videoSize),
+        onDecoderFailure: () => this.handleDecoderFailure(),
         onSample: (sample, statistics) => this.handleSample(sample, statistics),
       });
     }
     this.sendConfig();
+  }
+
+  /** The picture may be too large for this phone's decoder, so the next request uses the smallest one. */
+  private handleDecoderFailure(): void {
+    this.stopView('decoderFailed');
+    this.setQuality('low');
   }
 
   private handleSample(sample: StreamSample, statistics: ViewStatistics): void {

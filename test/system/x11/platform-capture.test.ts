@@ -201,6 +201,18 @@ describe('keys', () => {
     expect((await synchronizeInput())[0]).toMatchObject({ code: 'ControlLeft', mods: ['ctrl'] });
   });
 
+  test('of the pause hotkey can be released in any order', async () => {
+    const handleHotkey = jest.fn();
+    platform.capture.events.on('pauseHotkey', handleHotkey);
+    await display.runXdotool('keydown', 'ctrl', 'alt', 'p', 'keyup', 'p', 'alt', 'ctrl');
+    await display.runXdotool('keydown', 'ctrl', 'alt', 'p', 'keyup', 'ctrl', 'alt', 'p', 'key', 'p');
+    await startCapture();
+    await typeKeys('a');
+
+    expect((await synchronizeInput())[0]).toMatchObject({ text: 'a', mods: [] });
+    expect(handleHotkey).toHaveBeenCalledTimes(2);
+  });
+
   test('Ctrl+Alt+P is the pause hotkey, which the focused window does not get', async () => {
     const handleHotkey = jest.fn();
     platform.capture.events.on('pauseHotkey', handleHotkey);

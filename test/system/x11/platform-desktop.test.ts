@@ -3,13 +3,14 @@ import { createX11Platform } from '../../../companion/src/platform/x11/x11-platf
 import { UnsupportedDesktopError } from '../../../companion/src/platform/companion-platform';
 import { loadLibrary } from '../../../companion/src/platform/x11/native-library';
 import { EventType, WindowClass } from '../../../companion/src/platform/x11/xcb/constants';
-import { createWindow, sendEvent, writeProperty } from '../../../companion/src/platform/x11/xcb/windows';
+import { createWindow, queryPointer, sendEvent, writeProperty } from '../../../companion/src/platform/x11/xcb/windows';
 import { XConnection } from '../../../companion/src/platform/x11/xcb/x-connection';
 import { waitUntil } from '../../support/wait-until';
 import { copyToClipboard, pasteFromClipboard } from './support/clipboard';
 import { startPlatform, stopPlatform } from './support/platform-fixture';
 import { openRecordingWindow } from './support/recording-window';
 
+const GET_OVERLAY_WINDOW_REQUEST = 7;
 const SUBSTRUCTURE_REDIRECT_MASK = 1 << 20;
 
 let display, platform;
@@ -97,6 +98,14 @@ describe('a window that covers the screen', () => {
   ])('of class %s is a lock screen: %s', (windowClassName, expected) => {
     coverScreen(windowClassName);
     expect(platform.desktop.isScreenLocked()).toBe(expected);
+  });
+
+  test("is no lock screen if it is a compositor's overlay", () => {
+    connection = new XConnection(display.name);
+    const composite = connection.requireExtension('Composite');
+    const reply = connection.queryExtensionRequest(composite, GET_OVERLAY_WINDOW_REQUEST, [connection.rootWindow]);
+    expect(queryPointer(connection).window).toBe(reply.readUInt32LE(8));
+    expect(platform.desktop.isScreenLocked()).toBe(false);
   });
 
   test('ends a capture if it is a lock screen', async () => {

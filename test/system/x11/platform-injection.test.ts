@@ -77,6 +77,15 @@ test("a held key does not stop the repeats of other programs' keys", async () =>
   await waitUntil(() => expect(window.getText()).toContain('bbb'));
 });
 
+test.each([
+  ['us', 'KeyZ'],
+  ['de', 'KeyY'],
+  ['ru', null],
+])('the letter z of the %s layout is on %s', async (layout, expectedCode) => {
+  await display.runTool('setxkbmap', layout);
+  expect(injector.findLetterCode('z')).toBe(expectedCode);
+});
+
 test('an unknown code is ignored', async () => {
   tapKey('NoSuchKey');
   tapKey('KeyA');

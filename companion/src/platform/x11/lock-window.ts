@@ -7,6 +7,8 @@ import type { XConnection } from './xcb/x-connection';
  * differs from a game's or a screenshot tool's by its class: it has none, or one that names a locker or screen saver.
  */
 export function isLockWindow(connection: XConnection, window: number): boolean {
+  // The Composite overlay window, which shows the panels of GNOME and Cinnamon, would pass the other checks.
+  if (window <= connection.maxServerResourceId) return false;
   const attributes = connection.query(connection.xcb.getWindowAttributes, window);
   const isOverrideRedirect = attributes !== null && attributes.readUInt8(27) !== 0;
   if (!isOverrideRedirect || attributes.readUInt16LE(12) !== WindowClass.inputOutput) return false;

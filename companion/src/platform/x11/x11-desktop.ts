@@ -54,8 +54,7 @@ export class X11Desktop implements Desktop {
   }
 
   isScreenLocked(): boolean {
-    const { window } = queryPointer(this.connection);
-    return window !== NONE && isLockWindow(this.connection, window);
+    return isLockWindow(this.connection, queryPointer(this.connection).window);
   }
 
   private updateMonitors(): void {

@@ -29,7 +29,8 @@ const NOTCHES_BY_BUTTON_NUMBER = new Map<number, Point>([
 
 /**
  * The capture thread's event loop. Raw events give motion, scrolling and key releases. The grab's core events give
- * buttons after the user's button mapping, and key presses with their state and repeats.
+ * buttons after the user's button mapping, and key presses with their state and repeats. While the pause hotkey is
+ * held, its grab on the root window stops raw key events, and core events stand in for them.
  */
 export class CaptureLoop implements CaptureBackend {
   private readonly stateMachine: CaptureStateMachine;
@@ -108,6 +109,9 @@ export class CaptureLoop implements CaptureBackend {
         return this.handleButton(event.readUInt8(1), type === EventType.buttonPress);
       case EventType.keyPress:
         return this.handleCoreKeyPress(event.readUInt8(1), event.readUInt16LE(28));
+      case EventType.keyRelease:
+        if (!this.isLastInputInjected) this.handleKeyRelease(event.readUInt8(1));
+        return;
       case EventType.mapNotify:
         if (isLockWindow(this.connection, event.readUInt32LE(8))) this.stateMachine.abortCapture('screenLocked');
         return;
@@ -147,7 +151,7 @@ export class CaptureLoop implements CaptureBackend {
     if (this.isLastInputInjected) return;
     this.flushMove();
     if (type === XinputEvent.rawKeyPress) this.handleRawKeyPress(rawEvent.detail);
-    else if (type === XinputEvent.rawKeyRelease) this.handleRawKeyRelease(rawEvent.detail);
+    else if (type === XinputEvent.rawKeyRelease) this.handleKeyRelease(rawEvent.detail);
     else if (type === XinputEvent.rawButtonPress && !rawEvent.isEmulated) {
       this.handleScroll(NOTCHES_BY_BUTTON_NUMBER.get(rawEvent.detail) ?? null);
     }
@@ -158,14 +162,14 @@ export class CaptureLoop implements CaptureBackend {
     if (keyEvent.modifier !== null || !this.grab.isKeyboardGrabbed) this.stateMachine.handleKey(keyEvent);
   }
 
-  /** Modifiers are left to their raw events, which also exist for a press just before the grab. */
+  /** During our grab, modifiers are left to their raw events, which also exist for a press just before the grab. */
   private handleCoreKeyPress(keycode: number, state: number): void {
     if (this.isLastInputInjected) return;
     const keyEvent = this.keyReader.readPress(keycode, state);
-    if (keyEvent.modifier === null) this.stateMachine.handleKey(keyEvent);
+    if (keyEvent.modifier === null || !this.grab.isKeyboardGrabbed) this.stateMachine.handleKey(keyEvent);
   }
 
-  private handleRawKeyRelease(keycode: number): void {
+  private handleKeyRelease(keycode: number): void {
     const keyEvent = this.keyReader.readRelease(keycode);
     if (keyEvent !== null) this.stateMachine.handleKey(keyEvent);
   }

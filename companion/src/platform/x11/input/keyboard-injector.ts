@@ -3,7 +3,7 @@ import { ModifierMask, XTEST_DEVICE_IDS } from '../xcb/constants';
 import type { EventLoopConnection } from '../xcb/event-loop-connection';
 import type { CaptureSignalSender } from './capture-signal';
 import { KeyboardLayout, type KeyboardState } from './keyboard-layout';
-import { convertCodeToKeycode, EVDEV_KEYCODE_OFFSET } from './keycodes';
+import { convertCodeToKeycode, convertKeycodeToCode, EVDEV_KEYCODE_OFFSET } from './keycodes';
 import { SPARE_KEY_HOLD_MS, SpareKeys } from './spare-keys';
 import { loadXkb } from './xkb-bindings';
 import type { Xtest } from './xtest';
@@ -50,6 +50,11 @@ export class KeyboardInjector {
     for (const character of text.replace(/\r?\n/g, '\r'))
       this.actions.push({ codePoint: character.codePointAt(0) ?? 0 });
     if (this.resumeTimer === null) this.runActions();
+  }
+
+  findLetterCode(letter: string): string | null {
+    const key = this.findKey(this.xkb.convertCodePointToKeysym(letter.charCodeAt(0)), this.layout.readState());
+    return key === null ? null : convertKeycodeToCode(key.keycode);
   }
 
   close(): void {

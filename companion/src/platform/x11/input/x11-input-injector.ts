@@ -54,6 +54,10 @@ export class X11InputInjector implements InputInjector {
     this.keyboard.setKey(code, isDown);
   }
 
+  findLetterCode(letter: string): string | null {
+    return this.keyboard.findLetterCode(letter);
+  }
+
   typeText(text: string): void {
     this.keyboard.typeText(text);
   }

@@ -33,6 +33,8 @@ export class XConnection {
   readonly fileDescriptor: number;
   readonly rootWindow: number;
   readonly rootDepth: number;
+  /** Ids up to this one belong to the server itself. */
+  readonly maxServerResourceId: number;
   private readonly libc = loadLibc();
   private readonly atoms = new Map<string, number>();
   private readonly pollDescriptor: Int32Array;
@@ -47,7 +49,9 @@ export class XConnection {
       this.xcb.disconnect(this.handle);
       throw new UnsupportedDesktopError(`The X display ${displayName} could not be opened. Check DISPLAY.`);
     }
-    const screenIterator = this.xcb.getScreenIterator(this.xcb.getSetup(this.handle));
+    const setup = this.xcb.getSetup(this.handle);
+    this.maxServerResourceId = koffi.decode.uint32(setup + 16n);
+    const screenIterator = this.xcb.getScreenIterator(setup);
     for (let index = 0; index < (screenIndex[0] ?? 0); index++) this.xcb.advanceScreenIterator(screenIterator);
     const screen = this.copyBytes(screenIterator.data, 40);
     this.rootWindow = screen.readUInt32LE(0);

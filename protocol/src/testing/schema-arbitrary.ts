@@ -20,7 +20,8 @@ function createNumberArbitrary({ type, minimum, maximum }: JsonSchema): fc.Arbit
 }
 
 function createValidArbitrary(schema: JsonSchema): fc.Arbitrary<unknown> {
-  const alternatives = schema.oneOf ?? schema.anyOf;
+  const typeAlternatives = Array.isArray(schema.type) ? schema.type.map((type) => ({ ...schema, type })) : undefined;
+  const alternatives = schema.oneOf ?? schema.anyOf ?? typeAlternatives;
   if (alternatives !== undefined) return fc.oneof(...alternatives.map(createValidArbitrary));
   if (schema.const !== undefined) return fc.constant(schema.const);
   if (schema.enum !== undefined) return fc.constantFrom(...schema.enum);
@@ -31,7 +32,10 @@ function createValidArbitrary(schema: JsonSchema): fc.Arbitrary<unknown> {
         name,
         createFieldArbitrary(field),
       ]);
-      return fc.record(Object.fromEntries(fields), { requiredKeys: schema.required ?? [], noNullPrototype: true });
+      return fc.record<Record<string, unknown>>(Object.fromEntries(fields), {
+        requiredKeys: schema.required ?? [],
+        noNullPrototype: true,
+      });
     }
     case 'array':
       return fc.array(createFieldArbitrary(schema.items), { maxLength: 3 });

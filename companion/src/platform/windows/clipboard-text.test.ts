@@ -1,4 +1,5 @@
 import { MAX_TEXT_LENGTH } from '@pc-mouse-control/protocol/limits';
+import fc from 'fast-check';
 import { decodeClipboardText, encodeClipboardText, MAX_CLIPBOARD_BYTES } from './clipboard-text';
 
 function copyAndPaste(text: string) {
@@ -24,4 +25,14 @@ test('a NUL character does not cut the text short', () => {
 test.each(['x', '\n'])('the limit applies to %j after line ends are converted', (character) => {
   expect(copyAndPaste(character.repeat(MAX_TEXT_LENGTH)).kind).toBe('text');
   expect(copyAndPaste(character.repeat(MAX_TEXT_LENGTH + 1)).kind).toBe('tooLarge');
+});
+
+test('any text with LF line ends survives a round trip', () => {
+  const line = fc.string({ unit: 'grapheme', minLength: 1 });
+  fc.assert(
+    fc.property(fc.array(line, { minLength: 1 }), (lines) => {
+      expect(copyAndPaste(lines.join('\n'))).toEqual({ kind: 'text', text: lines.join('\n') });
+    }),
+    { seed: 1, numRuns: 300 },
+  );
 });

@@ -1,4 +1,5 @@
 import type { KeyMessage } from '@pc-mouse-control/protocol/messages/message';
+import fc from 'fast-check';
 import type { CaptureCommand } from '../../capture/capture-messages';
 import { CaptureStateMachine } from '../../capture/capture-state-machine';
 import { KeyboardDecoder, type KeyboardLayout } from './keyboard-decoder';
@@ -215,4 +216,22 @@ test.each([
   const keyboard = createKeyboard();
   for (const unit of units) keyboard.sendEvent(true, [0xe7, unit]);
   expect(keyboard.getText()).toBe(expected);
+});
+
+test('any strokes around a crossing leave no key down on the PC, and no modifier on the next key', () => {
+  const names = Object.keys(KEYS).filter((name) => !name.startsWith('simulated'));
+  const strokes = fc.array(fc.tuple(fc.constantFrom('+', '-'), fc.constantFrom(...names)), { maxLength: 20 });
+  fc.assert(
+    fc.property(strokes, strokes, (localStrokes, capturedStrokes) => {
+      const keyboard = createKeyboard({ isCapturing: false });
+      keyboard.sendKeys(...localStrokes.map((stroke) => stroke.join('')));
+      keyboard.startCapture();
+      keyboard.sendKeys(...capturedStrokes.map((stroke) => stroke.join('')), ...names.map((name) => `-${name}`));
+      expect(keyboard.locallyHeldKeys.size).toBe(0);
+      keyboard.startCapture();
+      keyboard.sendKeys('space', 'q');
+      expect(keyboard.getPresses().at(-1)).toEqual({ code: 'KeyQ', text: 'q', mods: [] });
+    }),
+    { seed: 1, numRuns: 300 },
+  );
 });

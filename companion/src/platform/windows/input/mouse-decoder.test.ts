@@ -1,4 +1,5 @@
 import { getBoundingRectangle, type Point } from '@pc-mouse-control/protocol/geometry';
+import fc from 'fast-check';
 import { MouseDecoder } from './mouse-decoder';
 
 const WM_MOUSEMOVE = 0x200;
@@ -153,4 +154,29 @@ test('the extra buttons are Back and Forward', () => {
     ['back', true],
     ['forward', false],
   ]);
+});
+
+test('captured moves add up exactly, wherever other programs put the pointer in between', () => {
+  const createPoint = (min: number, max: number) =>
+    fc.record({ x: fc.integer({ min, max }), y: fc.integer({ min, max }) });
+  const step = fc.tuple(fc.option(createPoint(0, 1000)), createPoint(-300, 300));
+  fc.assert(
+    fc.property(fc.array(step), (steps) => {
+      const { system, decoder, sink, moveTo } = createDecoder();
+      decoder.anchorPointer(ANCHOR);
+      const remainder = { x: 0, y: 0 };
+      for (const [warpPosition, { x, y }] of steps) {
+        system.position = warpPosition ?? system.position;
+        expect(moveTo(system.position.x + x, system.position.y + y)).toBe('suppress');
+        remainder.x += x;
+        remainder.y += y;
+      }
+      for (const [dx, dy] of sink.handleCapturedMove.mock.calls) {
+        remainder.x -= dx;
+        remainder.y -= dy;
+      }
+      expect(remainder).toEqual({ x: 0, y: 0 });
+    }),
+    { seed: 1, numRuns: 300 },
+  );
 });

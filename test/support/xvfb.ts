@@ -17,7 +17,7 @@ export async function stopProcess(child: ChildProcess, signal: NodeJS.Signals = 
 export class XvfbDisplay {
   /** This process's environment, changed to select this display. */
   readonly environment: NodeJS.ProcessEnv;
-  private readonly programs: ChildProcess[] = [];
+  private readonly programs = new Set<ChildProcess>();
 
   /** `name` is the value of `DISPLAY`, such as `:1`. */
   constructor(
@@ -41,7 +41,8 @@ export class XvfbDisplay {
   /** Starts a program that runs until `stop()`, with piped stdin and stdout. */
   startProgram(command: string, ...commandArguments: string[]): ChildProcess {
     const program = spawn(command, commandArguments, { env: this.environment, stdio: ['pipe', 'pipe', 'ignore'] });
-    this.programs.push(program);
+    this.programs.add(program);
+    program.once('exit', () => this.programs.delete(program));
     return program;
   }
 
@@ -61,7 +62,7 @@ export class XvfbDisplay {
   }
 
   async stop(): Promise<void> {
-    await Promise.all(this.programs.map((program) => stopProcess(program)));
+    await Promise.all([...this.programs].map((program) => stopProcess(program)));
     // SIGTERM lets the server remove its socket file.
     await stopProcess(this.server, 'SIGTERM');
   }

@@ -66,6 +66,7 @@ export class FakeInputInjector implements InputInjector {
   readonly heldButtons = new Set<MouseButton>();
   readonly heldKeys = new Set<string>();
   typedText = '';
+  readonly codesByLetter = new Map<string, string>();
   /** Every call but moves, such as `down left`, `up KeyA`, `scroll 0 1` or `type é`. */
   readonly actions: string[] = [];
 
@@ -87,6 +88,10 @@ export class FakeInputInjector implements InputInjector {
 
   setKey(code: string, isDown: boolean): void {
     this.recordPress(this.heldKeys, code, isDown);
+  }
+
+  findLetterCode(letter: string): string | null {
+    return this.codesByLetter.get(letter) ?? null;
   }
 
   typeText(text: string): void {

@@ -47,6 +47,8 @@ export interface InputInjector {
    * key is one repeat, and a held key does not repeat otherwise.
    */
   setKey(code: string, isDown: boolean): void;
+  /** Returns the W3C `code` of the key for the lower-case Latin `letter` in the current layout, or `null`. */
+  findLetterCode(letter: string): string | null;
   /** Types exactly `text`, whatever the layout, Caps Lock and held Shift keys. */
   typeText(text: string): void;
 }

@@ -37,3 +37,8 @@ test('a dead key composes with a letter, and stands alone before Space', async (
   await desktop.display.runXdotool('key', '--delay', 30, 'dead_circumflex', 'e', 'dead_circumflex', 'space');
   await waitUntil(() => expect(phone.platform.textField.text).toBe('ê^'));
 });
+
+test('the letter z is found on the key that is Y in the US layout', async () => {
+  const host = await desktop.startPlatformHost();
+  expect(await host.callPlatform('injector', 'findLetterCode', 'z')).toBe('KeyY');
+});

@@ -35,6 +35,13 @@ test('a soft keyboard letter with Ctrl is a shortcut', () => {
   expect(applyKeys({ text: 'c', mods: ['ctrl'] })).toContain('down KeyC');
 });
 
+test("a soft keyboard shortcut uses the letter's key in the PC's layout", () => {
+  const injector = new FakeInputInjector();
+  injector.codesByLetter.set('a', 'KeyQ');
+  new InjectedInput(injector).applyKey({ t: 'key', code: '', text: 'A', mods: ['ctrl'] });
+  expect(injector.actions).toContain('down KeyQ');
+});
+
 test('AltGr text fires no shortcut', () => {
   expect(applyKeys({ code: 'AltRight', down: true }, { code: 'KeyQ', text: '@', down: true })).toEqual(['type @']);
 });

@@ -29,9 +29,9 @@ const KEYPAD_NAVIGATION_CODES = new Map([
   ['NumpadDecimal', 'Delete'],
 ]);
 
-/** A soft keyboard sends text without a code. */
-function getCodeOfCharacter(text: string): string {
-  if (/^[a-z]$/i.test(text)) return `Key${text.toUpperCase()}`;
+/** A soft keyboard sends text without a code. A letter that the PC's layout lacks takes its US position. */
+function getCodeOfCharacter(text: string, injector: InputInjector): string {
+  if (/^[a-z]$/i.test(text)) return injector.findLetterCode(text.toLowerCase()) ?? `Key${text.toUpperCase()}`;
   if (/^\d$/.test(text)) return `Digit${text}`;
   return text === ' ' ? 'Space' : '';
 }
@@ -72,7 +72,7 @@ export class InjectedInput {
     if (ALL_MODIFIER_CODES.has(code)) return this.pressPhysicalKey(code, code, []);
 
     const isShortcut = SHORTCUT_MODIFIERS.some((modifier) => mods.includes(modifier) || this.isHeld(modifier));
-    if (isShortcut) return this.pressPhysicalKey(code, code || getCodeOfCharacter(text), mods);
+    if (isShortcut) return this.pressPhysicalKey(code, code || getCodeOfCharacter(text, this.injector), mods);
     if (text !== '' && (code === '' || /\P{Cc}/u.test(text))) return this.injector.typeText(text);
     // A character key without text is a dead key, whose accent arrives with the next key.
     if (!CHARACTER_CODE_PATTERN.test(code))

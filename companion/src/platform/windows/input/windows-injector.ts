@@ -1,11 +1,11 @@
 import type { Point, Rectangle } from '@pc-mouse-control/protocol/geometry';
 import type { MouseButton } from '@pc-mouse-control/protocol/messages/input';
-import { KEYS_BY_CODE } from '../../capture/key-codes';
+import { KEYS_BY_CODE, KEYS_BY_SCAN_CODE } from '../../capture/key-codes';
 import type { InputInjector } from '../../input';
 import { getCursorPosition, GetSystemMetrics } from '../win32';
 import { createButtonRecord, createKeyRecord, createMoveRecord, WheelAccumulator } from './input-records';
 import { KeyQueue } from './key-queue';
-import { getVirtualKey } from './keyboard-layout';
+import { foregroundKeyboardLayout, getVirtualKey } from './keyboard-layout';
 import { sendInput } from './send-input';
 import { VIRTUAL_KEYS_BY_CODE } from './virtual-keys';
 
@@ -53,6 +53,12 @@ export class WindowsInjector implements InputInjector {
     if (scanCode === undefined) return;
     const virtualKey = VIRTUAL_KEYS_BY_CODE.get(code) ?? getVirtualKey(scanCode);
     this.keyQueue.addKey(createKeyRecord(virtualKey, scanCode, isDown));
+  }
+
+  /** A letter's virtual key is its upper-case character code, also in a layout that types no Latin letters. */
+  findLetterCode(letter: string): string | null {
+    const scanCode = foregroundKeyboardLayout.getScanCode(letter.toUpperCase().charCodeAt(0));
+    return KEYS_BY_SCAN_CODE.get(scanCode)?.code ?? null;
   }
 
   typeText(text: string): void {

@@ -67,6 +67,13 @@ async function runRound(station: Station, round: Round): Promise<void> {
   addCount('files verified', 2 * sizesBytes.length);
 }
 
+function printProgress(rounds: Round[], samples: ResourceUsage[]): void {
+  const { companionHeapMegabytes, phoneHeapMegabytes } = samples.at(-1)!;
+  const faultText = rounds.map(({ fault, activity }) => `${fault} during ${activity}`).join(', ');
+  const heapText = `companion ${companionHeapMegabytes.toFixed(1)} MB, phone ${phoneHeapMegabytes.toFixed(1)} MB`;
+  console.log(`Round ${samples.length}: ${faultText}; heaps: ${heapText}`);
+}
+
 function checkGrowth(samples: ResourceUsage[]): void {
   const growth = computeGrowth(samples);
   printTable('Resources of the pair that never restarts', [
@@ -94,10 +101,7 @@ async function runSoak(minutes: number, seed: number): Promise<void> {
       const results = await Promise.allSettled(stations.map((station, index) => runRound(station, rounds[index]!)));
       for (const result of results) if (result.status === 'rejected') throw result.reason;
       samples.push(await measureResourceUsage(stations[0]));
-      const usageText = Object.values(samples.at(-1)!).map((value) => Number(value.toFixed(1)));
-      console.log(
-        `Round ${samples.length}: ${rounds.map((round) => `${round.fault} during ${round.activity}`).join(', ')} ${usageText}`,
-      );
+      printProgress(rounds, samples);
     }
   } finally {
     for (const station of stations) await station.stop();

@@ -10,7 +10,7 @@ interface PacingMode {
   minWindowBytes: number;
 }
 
-const PACED_MODE: PacingMode = { queueDelayMs: 4, minWindowBytes: 32 * 1024 };
+const PACED_MODE: PacingMode = { queueDelayMs: 1, minWindowBytes: 32 * 1024 };
 /** Keeps the link full, and bounds the backlog that a crossing or a cancel has to wait for. */
 const UNPACED_MODE: PacingMode = { queueDelayMs: 100, minWindowBytes: 4 * MAX_FILE_CHUNK_BYTES };
 const MAX_WINDOW_BYTES = 64 * MAX_FILE_CHUNK_BYTES;

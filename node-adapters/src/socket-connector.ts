@@ -31,7 +31,10 @@ async function upgradeSocket(
     // Masking protects proxies, and none can read inside TLS. With a zero mask, `ws` skips a pass over every byte.
     generateMask: fingerprint === null ? undefined : (mask) => void mask.fill(0),
   });
+  // A frame that arrives with the response is parsed before `once` resolves, and its error needs a listener.
+  webSocket.on('error', () => undefined);
   await once(webSocket, 'open');
+  if (webSocket.readyState !== WebSocket.OPEN) throw new ConnectionError('protocolError', 'the first frame is invalid');
   return new NodeMessageSocket(webSocket, fingerprint);
 }
 
@@ -44,6 +47,8 @@ export const nodeSocketConnector: SocketConnector = {
       security.kind === 'plaintext'
         ? net.connect(address)
         : tls.connect({ ...address, minVersion: 'TLSv1.3', rejectUnauthorized: false });
+    // A corrupt TLS record emits an error even after `destroy`, when nothing else listens.
+    socket.on('error', () => undefined);
     const timeout = setTimeout(
       () => socket.destroy(new ConnectionError('timeout', `no answer from ${formatAddress(address)}`)),
       CONNECT_TIMEOUT_MS,

@@ -20,6 +20,7 @@ test.each([
   ['an unsafe integer size', '{"t":"fileStart","id":"a","name":"a","size":9007199254740992}'],
   ['text over 100,000 characters', JSON.stringify({ t: 'clipboard', text: 'a'.repeat(100_001) })],
   ['JSON over 1 MB', JSON.stringify({ t: 'ping', id: 2, padding: 'a'.repeat(1024 * 1024) })],
+  ['JSON over 1 MB in fewer characters', JSON.stringify({ t: 'ping', id: 2, padding: '€'.repeat(400_000) })],
 ])('%s is dropped and the session goes on', async (_description, text) => {
   sender.socket.sendText(text);
   sender.send(PING);

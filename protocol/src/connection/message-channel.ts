@@ -1,3 +1,4 @@
+import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { createNanoEvents } from 'nanoevents';
 import { MAX_JSON_MESSAGE_BYTES, MAX_QUEUE_BYTES } from '../limits';
 import { messageSchema, parseJson, parseWithSchema } from '../messages/message';
@@ -16,6 +17,11 @@ export interface MessageChannelEvents {
   /** A binary message that follows no media header. */
   chunk(bytes: Uint8Array): void;
   close(): void;
+}
+
+/** A UTF-16 unit takes at most 3 bytes, so only a long text has to be encoded. */
+function isWithinJsonLimit(text: string): boolean {
+  return 3 * text.length <= MAX_JSON_MESSAGE_BYTES || utf8ToBytes(text).length <= MAX_JSON_MESSAGE_BYTES;
 }
 
 function isMediaHeader(value: unknown): boolean {
@@ -73,7 +79,7 @@ export class MessageChannel {
   }
 
   private receiveText(text: string): void {
-    const value = text.length <= MAX_JSON_MESSAGE_BYTES ? parseJson(text) : undefined;
+    const value = isWithinJsonLimit(text) ? parseJson(text) : undefined;
     const message = parseWithSchema(messageSchema, value);
     this.pendingHeader = null;
     if (message === null) {

@@ -60,6 +60,18 @@ test('the window says when the companion has stopped', async () => {
   await expectText('Pc Mouse Control has stopped');
 });
 
+test('the window reconnects after its connection is cut, as it is when the PC sleeps', async () => {
+  const routes = [];
+  await page.routeWebSocket(/api\/state/, (route) => routes.push(route.connectToServer()));
+  await page.reload();
+  await page.getByLabel('Pairing code').waitFor();
+
+  await routes[0].close();
+  await companion.window.runCommand({ type: 'setPaused', isPaused: true });
+
+  await expectText('Resume sharing');
+});
+
 test('Join a PC pairs with another companion', async () => {
   const otherCompanion = await startCompanionProcess({ variant: 'dev' });
   try {

@@ -3,12 +3,14 @@ import { COMMAND_PATH, STATE_PATH } from '../../src/window/window-api';
 import type { CommandResult, WindowCommand, WindowEvent, WindowState } from '../../src/window/window-api';
 import { FileUploads } from './file-uploads';
 
+const RECONNECT_DELAY_MS = 1_000;
+
 export interface CompanionSnapshot {
   /** `null` until the first state arrives. */
   state: WindowState | null;
   /** Oldest first. */
   transferRows: TransferRow[];
-  /** The token in the page's URL ends with the companion's run, so a closed connection is final. */
+  /** `false` from a failed connection attempt until a successful one. */
   isConnected: boolean;
 }
 
@@ -20,9 +22,7 @@ export class CompanionConnection {
   private readonly listeners = new Set<() => void>();
 
   constructor() {
-    const socket = new WebSocket(new URL(STATE_PATH, location.href.replace('http', 'ws')));
-    socket.onmessage = ({ data }: MessageEvent<string>) => this.handleEvent(JSON.parse(data) as WindowEvent);
-    socket.onclose = () => this.updateSnapshot({ isConnected: false });
+    this.openSocket();
   }
 
   readonly subscribe = (listener: () => void): (() => void) => {
@@ -41,6 +41,22 @@ export class CompanionConnection {
     } catch {
       return { isSuccess: false, reason: 'unexpectedError' };
     }
+  }
+
+  /** A browser can close the socket while the companion keeps running, such as when the PC sleeps. */
+  private openSocket(): void {
+    const socket = new WebSocket(new URL(STATE_PATH, location.href.replace('http', 'ws')));
+    let hasOpened = false;
+    socket.onopen = () => {
+      hasOpened = true;
+      this.rowsById.clear();
+      this.updateSnapshot({ isConnected: true });
+    };
+    socket.onmessage = ({ data }: MessageEvent<string>) => this.handleEvent(JSON.parse(data) as WindowEvent);
+    socket.onclose = () => {
+      if (!hasOpened) this.updateSnapshot({ isConnected: false });
+      setTimeout(() => this.openSocket(), RECONNECT_DELAY_MS);
+    };
   }
 
   private handleEvent(event: WindowEvent): void {

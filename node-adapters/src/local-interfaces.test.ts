@@ -1,3 +1,4 @@
+import os from 'node:os';
 import { computeBroadcastHost, getLocalInterfaces } from './local-interfaces';
 
 test.each([
@@ -9,4 +10,11 @@ test.each([
 
 test('a loopback host has no broadcast address', () => {
   expect(getLocalInterfaces('127.0.0.1').map(({ broadcastHost }) => broadcastHost)).toEqual(['127.0.0.1']);
+});
+
+test('a failed interface query counts as no interface', () => {
+  jest.spyOn(os, 'networkInterfaces').mockImplementationOnce(() => {
+    throw new Error('uv_interface_addresses returned EMFILE');
+  });
+  expect(getLocalInterfaces('0.0.0.0')).toEqual([]);
 });

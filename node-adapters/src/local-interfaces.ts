@@ -1,5 +1,5 @@
 import { isLocalHost, isLoopbackHost } from '@pc-mouse-control/protocol/address';
-import { networkInterfaces } from 'node:os';
+import os from 'node:os';
 
 export const ALL_INTERFACES_HOST = '0.0.0.0';
 
@@ -18,10 +18,19 @@ export function computeBroadcastHost(host: string, netmask: string): string {
     .join('.');
 }
 
+/** Timers poll this, so a failed system call, such as with no file descriptor left, must not throw. */
+function queryInterfaces(): ReturnType<typeof os.networkInterfaces> {
+  try {
+    return os.networkInterfaces();
+  } catch {
+    return {};
+  }
+}
+
 /** Returns the local IPv4 interfaces that a server bound to `boundHost` is reachable on. */
 export function getLocalInterfaces(boundHost: string): LocalInterface[] {
   if (isLoopbackHost(boundHost)) return [{ name: 'loopback', host: boundHost, broadcastHost: boundHost }];
-  return Object.entries(networkInterfaces()).flatMap(([name, addresses = []]) =>
+  return Object.entries(queryInterfaces()).flatMap(([name, addresses = []]) =>
     addresses
       .filter(({ address, internal }) => !internal && isLocalHost(address))
       .filter(({ address }) => boundHost === ALL_INTERFACES_HOST || address === boundHost)

@@ -90,6 +90,7 @@ export function createStores(platform: PhonePlatform): Stores {
       await settings.load();
       await devices.load();
       await transfers.load();
+      pairing.lockout.resumeLockout();
       new AutoConnector(dependencies).start();
     },
   });

@@ -1,4 +1,5 @@
 import { EDGES } from '@pc-mouse-control/protocol/geometry';
+import { MAX_PAIRING_ATTEMPTS } from '@pc-mouse-control/protocol/limits';
 import { parseJson } from '@pc-mouse-control/protocol/messages/message';
 import * as z from 'zod/mini';
 import type { SqlDatabase } from '../platform/storage';
@@ -19,6 +20,8 @@ const settingsSchema = z.object({
   deviceId: z.catch(z.nullable(z.string()), null),
   /** The PC that automatic connection prefers; `null` after the user's Disconnect. */
   preferredPcId: z.catch(z.nullable(z.string()), null),
+  failedPairingCount: z.catch(z.int().check(z.gte(0), z.lt(MAX_PAIRING_ATTEMPTS)), 0),
+  pairingUnlocksAtEpochMs: z.catch(z.number(), 0),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -1,5 +1,6 @@
 import { FakeScheduler } from '@pc-mouse-control/protocol/testing/fake-scheduler';
 import fc from 'fast-check';
+import { DEFAULT_SETTINGS } from '../../storage/settings-repository';
 import { PairingLockout } from './pairing-lockout';
 
 test('whatever a PC claims, it gets 5 guesses before each lockout of 60 s, and cannot lock the phone for longer', () => {
@@ -8,7 +9,11 @@ test('whatever a PC claims, it gets 5 guesses before each lockout of 60 s, and c
   fc.assert(
     fc.property(fc.array(refusal, { maxLength: 60, size: 'max' }), (refusals) => {
       const scheduler = new FakeScheduler();
-      const lockout = new PairingLockout(scheduler);
+      const values = { ...DEFAULT_SETTINGS };
+      const lockout = new PairingLockout(scheduler, {
+        values,
+        updateSettings: async (changes) => void Object.assign(values, changes),
+      });
       const guessTimesMs = [];
       for (const [attemptsLeft, retryAfterMs, delayMs] of refusals) {
         scheduler.advanceTime(delayMs);

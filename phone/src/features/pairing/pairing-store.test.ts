@@ -92,6 +92,26 @@ describe('lockout', () => {
     expect(pairing.phase).toBe('paired');
   });
 
+  test('a restart keeps the count of attempts', async () => {
+    await submitWrongCode();
+    await phone.restart();
+    ({ pairing } = phone.stores);
+    pairing.beginPairing(phone.announcement);
+
+    await submitWrongCode();
+
+    expect(pairing.error.attemptsLeft).toBe(3);
+  });
+
+  test('a restart keeps the rest of a lockout', async () => {
+    for (let attemptIndex = 0; attemptIndex < 5; attemptIndex++) await submitWrongCode();
+    await phone.advanceTime(20_000);
+
+    await phone.restart();
+
+    expect(phone.stores.pairing.lockoutSeconds).toBe(40);
+  });
+
   test("the PC's lockout is counted down, and its error ends with it", async () => {
     await submitWrongCode();
     for (let attemptIndex = 0; attemptIndex < 4; attemptIndex++) phone.pc.codeIssuer.recordFailedAttempt();

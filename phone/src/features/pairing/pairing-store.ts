@@ -68,11 +68,11 @@ export class PairingStore {
   target: PairingTarget | null = null;
   phase: PairingPhase = 'enteringCode';
   error: PairingError | null = null;
+  readonly lockout: PairingLockout;
   private unconfirmedPairing: NewPairing | null = null;
-  private readonly lockout: PairingLockout;
 
   constructor(private readonly dependencies: PairingStoreDependencies) {
-    this.lockout = new PairingLockout(dependencies.scheduler);
+    this.lockout = new PairingLockout(dependencies.scheduler, dependencies.settings);
     makeObservable<this, 'unconfirmedPairing' | 'setTarget' | 'setPhase'>(this, {
       target: observableRef,
       phase: observable,

@@ -1,4 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { sendHello } from '../fake-pc/send-hello';
+import { findFreeUdpPort } from '../support/free-port';
 import { waitUntil } from '../support/wait-until';
 import { launchApp, launchConnectedApp, PROTOCOL_VERSIONS, waitForText } from './harness';
 
@@ -15,6 +17,18 @@ describe.each(PROTOCOL_VERSIONS)('protocol version %i', (protocolVersion) => {
     expect(scheduler.getMonotonicMs()).toBeLessThanOrEqual(5_000);
     expect(screen.queryByText('Paired PCs')).toBeNull();
     expect(phone.stores.devices.pairedPcs).toEqual([]);
+  });
+
+  test('check 1: a PC that receives no probe appears by its own hello', async () => {
+    const discoveryPorts = { listenPort: await findFreeUdpPort(), probePort: await findFreeUdpPort() };
+    const { user, pc } = await launchApp(protocolVersion, { overrides: { discoveryPorts } });
+    await user.press('Continue');
+    expect(screen.queryByText('Office-PC')).toBeNull();
+
+    await waitUntil(async () => {
+      await sendHello(pc, discoveryPorts.listenPort);
+      expect(screen.getByText('Office-PC')).toBeOnTheScreen();
+    });
   });
 
   test('check 2: a wrong code shows 4 attempts left, and five lock the input for 60 s', async () => {

@@ -5,6 +5,7 @@ import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { WebSocketServer, type WebSocket } from 'ws';
 import { LOOPBACK_HOST, type FakePc, type FakePcOptions, type WireMessage } from './fake-pc';
+import { formatHello } from './send-hello';
 
 const MAX_ATTEMPTS = 5;
 
@@ -69,9 +70,8 @@ export class Version1Pc implements FakePc {
     this.address.port = (server.address() as AddressInfo).port;
 
     const discovery = dgram.createSocket('udp4');
-    const hello = JSON.stringify({ t: 'hello', v: 1, hostId: this.hostId, name: this.name, port: this.address.port });
     discovery.on('message', (bytes, source) => {
-      if (bytes.toString() === '{"t":"probe","v":1}') discovery.send(hello, source.port, source.address);
+      if (bytes.toString() === '{"t":"probe","v":1}') discovery.send(formatHello(this), source.port, source.address);
     });
     await once(discovery.bind(this.options.discoveryPort, LOOPBACK_HOST), 'listening');
     this.sockets = { server, discovery };

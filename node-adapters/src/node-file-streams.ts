@@ -5,6 +5,9 @@ import { createHash, type Hash } from 'node:crypto';
 import fs, { type FileHandle } from 'node:fs/promises';
 
 const HASH_BLOCK_BYTES = 1024 * 1024;
+/** One batch is written while the next arrives. A write for each chunk would make the two take turns. */
+const WRITE_BATCH_BYTES = 2 * 1024 * 1024;
+const MAX_BATCH_LENGTH = 256;
 /** Flushing while the file arrives keeps the final flush short. */
 const BACKGROUND_FLUSH_BYTES = 32 * 1024 * 1024;
 const FULL_DISK_CODES = ['ENOSPC', 'EDQUOT', 'EFBIG'];
@@ -75,6 +78,9 @@ export class NodeFileReader implements FileReader {
 export class NodeFileWriter implements FileWriter {
   initialByteCount = 0;
   private readonly hash = createHash('sha256');
+  private batch: Uint8Array[] = [];
+  private batchByteCount = 0;
+  private lastWrite = Promise.resolve();
   private unflushedByteCount = 0;
   private isFlushing = false;
   /** The kernel reports a write-back error only once, so `close` has to see this result. */
@@ -96,22 +102,37 @@ export class NodeFileWriter implements FileWriter {
     return writer;
   }
 
+  /** A failure can surface in a later `write` or in `close`. */
   async write(bytes: Uint8Array): Promise<void> {
-    const writing = convertFileErrors('directoryUnavailable', this.writeAll(bytes));
     this.hash.update(bytes);
-    await writing;
-    this.unflushedByteCount += bytes.length;
+    this.batch.push(bytes);
+    this.batchByteCount += bytes.length;
+    if (this.batchByteCount < WRITE_BATCH_BYTES && this.batch.length < MAX_BATCH_LENGTH) return;
+    await convertFileErrors('directoryUnavailable', this.lastWrite);
     if (this.unflushedByteCount >= BACKGROUND_FLUSH_BYTES && !this.isFlushing) this.startBackgroundFlush();
+    this.lastWrite = this.writeBatch();
+    this.lastWrite.catch(ignoreError);
   }
 
   async close(): Promise<string> {
-    const flushing = this.backgroundFlush.then(() => this.file.sync()).finally(() => this.file.close());
+    const flushing = this.lastWrite
+      .then(() => this.writeBatch())
+      .then(() => this.backgroundFlush)
+      .then(() => this.file.sync())
+      .finally(() => this.file.close());
     await convertFileErrors('directoryUnavailable', flushing);
     return this.hash.digest('hex');
   }
 
-  private async writeAll(bytes: Uint8Array): Promise<void> {
-    for (let offset = 0; offset < bytes.length;) offset += (await this.file.write(bytes, offset)).bytesWritten;
+  private async writeBatch(): Promise<void> {
+    const { batch, batchByteCount } = this;
+    this.batch = [];
+    this.batchByteCount = 0;
+    this.unflushedByteCount += batchByteCount;
+    if (batchByteCount === 0) return;
+    const { bytesWritten } = await this.file.writev(batch);
+    // After a short write, writing the rest either completes it or reports the cause.
+    if (bytesWritten < batchByteCount) await this.file.writeFile(Buffer.concat(batch).subarray(bytesWritten));
   }
 
   private startBackgroundFlush(): void {

@@ -19,9 +19,9 @@ export const ActiveHeader = observer(function ActiveHeader({ onCancelAll }: { on
         trailing={hasSeveral && <Button variant="text" label="Cancel all" onPress={onCancelAll} />}
       />
       {hasSeveral && (
-        <Text color="onSurfaceVariant" style={styles.totals}>
-          {formatProgress(totals)}
-        </Text>
+        <View style={styles.totals}>
+          <Text color="onSurfaceVariant">{formatProgress(totals)}</Text>
+        </View>
       )}
     </View>
   );

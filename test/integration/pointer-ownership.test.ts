@@ -87,7 +87,10 @@ const OPERATIONS = {
   setServiceRunning: ({ phone }, { isHealthy }) => phone.platform.accessibility.setRunning(isHealthy),
   setLocked: ({ phone }, { isHealthy }) => (phone.platform.device.isLockScreenActive = !isHealthy),
   rotatePhone: ({ phone }) => phone.platform.device.rotateDisplay(),
-  setPacketLoss: ({ companion }, { isHealthy }) => companion.setDroppingPackets(!isHealthy),
+  // TCP delivers late or never, and leaves no gap in a stream that goes on.
+  stallConnections: ({ companion }) => companion.sockets.forEach((socket) => socket.pauseReads()),
+  resumeConnections: ({ companion }) => companion.sockets.forEach((socket) => socket.resumeReads()),
+  loseConnections: ({ companion }, { isHealthy }) => isHealthy || companion.setDroppingPackets(true),
   closeSockets: ({ companion }) => companion.sockets.forEach((socket) => socket.close()),
   reconnectPhone: ({ phone: { stores } }) => {
     stores.session.disconnect();

@@ -35,6 +35,12 @@ export const devicesScenarios: Scenario[] = [
     expectedTexts: ['Office-PC', '192.168.1.20', 'Not encrypted'],
   },
   {
+    name: 'devices-discovered-service-off',
+    platformOptions: { isServiceRunning: false },
+    run: async (phone) => phone.announcePc(),
+    expectedTexts: ['Office-PC', 'Accessibility service is off'],
+  },
+  {
     name: 'devices-connected',
     async run(phone) {
       await phone.connectPc();

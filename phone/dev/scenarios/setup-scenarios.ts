@@ -2,8 +2,8 @@ import type { Scenario, ScenarioUser } from './scenario';
 import type { ScenarioPhone } from './scenario-phone';
 
 async function openSetupScreen(phone: ScenarioPhone, user: ScenarioUser): Promise<void> {
-  await phone.connectPc();
   await user.press('Set up');
+  await phone.connectPc();
 }
 
 export const setupScenarios: Scenario[] = [

@@ -54,10 +54,11 @@ export const DevicesScreen = observer(function DevicesScreen(): ReactNode {
   const [menuPcId, setMenuPcId] = useState<string | null>(null);
   const menuPc = devices.getPc(menuPcId);
   const sessionPc = session.pc;
-  const isAwaitingFirstPc = devices.pairedPcs.length === 0 && ['searching', 'found'].includes(discovery.status);
-  // Before the first pairing the service has no use, and pairing leads to its setup.
-  const needsService = devices.pairedPcs.length > 0 && !setup.isServiceRunning;
-  const hasSummary = isAwaitingFirstPc || needsService || sessionPc !== null;
+  const hasPairedPc = devices.pairedPcs.length > 0;
+  const isAwaitingFirstPc = !hasPairedPc && ['searching', 'found'].includes(discovery.status);
+  // Before the first pairing the banner follows the list, so that it does not push the discovered PCs out of view.
+  const serviceBanner = setup.isServiceRunning ? null : <ProblemBanner problem="serviceOff" />;
+  const hasSummary = isAwaitingFirstPc || (hasPairedPc && serviceBanner !== null) || sessionPc !== null;
   const items = createListItems(
     devices.pairedPcs.filter((pc) => pc !== sessionPc),
     discovery.unpairedPcs,
@@ -75,7 +76,7 @@ export const DevicesScreen = observer(function DevicesScreen(): ReactNode {
     switch (item.kind) {
       case 'header':
         return (
-          <View style={(index > 0 || hasSummary) && styles.laterHeader}>
+          <View style={(index > 0 || hasSummary) && styles.laterSection}>
             <SectionHeader title={item.title} />
           </View>
         );
@@ -109,12 +110,17 @@ export const DevicesScreen = observer(function DevicesScreen(): ReactNode {
         ListHeaderComponent={
           <View style={styles.summary}>
             {isAwaitingFirstPc && <FirstPairingHero />}
-            {needsService && <ProblemBanner problem="serviceOff" />}
+            {hasPairedPc && serviceBanner}
             {sessionPc && <SessionCard pc={sessionPc} onOpenMenu={() => openMenu(sessionPc)} />}
             <SessionProblem />
           </View>
         }
-        ListFooterComponent={<DiscoveryStatusView />}
+        ListFooterComponent={
+          <>
+            <DiscoveryStatusView />
+            {!hasPairedPc && serviceBanner && <View style={styles.laterSection}>{serviceBanner}</View>}
+          </>
+        }
         ListFooterComponentStyle={styles.footer}
       />
       {menuPc && <PcActions pc={menuPc} onClose={() => setMenuPcId(null)} />}
@@ -124,6 +130,6 @@ export const DevicesScreen = observer(function DevicesScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   summary: { gap: SPACING.sm },
-  laterHeader: { marginTop: SPACING.xl },
+  laterSection: { marginTop: SPACING.xl },
   footer: { flexGrow: 1 },
 });

@@ -17,15 +17,31 @@ interface Library {
   text: string;
 }
 
-/** Gradle dependencies, which no npm package describes. */
-const NATIVE_LIBRARIES: Library[] = [
-  ['AndroidX', 'The Android Open Source Project'],
-  ['Kotlin', 'JetBrains s.r.o. and Kotlin Programming Language contributors'],
-  ['OkHttp and Okio', 'Square, Inc.'],
-].map(([name, copyrightHolder]) => ({
-  name: name!,
-  license: 'Apache-2.0',
-  text: `Copyright ${copyrightHolder}\n\nLicensed under the Apache License, Version 2.0: https://www.apache.org/licenses/LICENSE-2.0`,
+const META = 'Meta Platforms, Inc. and affiliates';
+
+/** Gradle dependencies and the C++ libraries inside React Native, which no npm package describes. */
+const NATIVE_LIBRARIES: Library[] = (
+  [
+    ['AndroidX', 'Apache-2.0', 'The Android Open Source Project'],
+    ['Boost', 'BSL-1.0', 'the Boost authors'],
+    ['double-conversion', 'BSD-3-Clause', 'the V8 project authors'],
+    ['fast_float', 'MIT', 'the fast_float authors'],
+    ['fbjni', 'Apache-2.0', META],
+    ['fmt', 'MIT', 'Victor Zverovich and {fmt} contributors'],
+    ['Folly', 'Apache-2.0', META],
+    ['Fresco', 'MIT', META],
+    ['glog', 'BSD-3-Clause', 'Google Inc.'],
+    ['Hermes', 'MIT', META],
+    ['javax.inject', 'Apache-2.0', 'the JSR-330 Expert Group'],
+    ['Kotlin', 'Apache-2.0', 'JetBrains s.r.o. and Kotlin Programming Language contributors'],
+    ['OkHttp and Okio', 'Apache-2.0', 'Square, Inc.'],
+    ['SoLoader', 'Apache-2.0', META],
+    ['Yoga', 'MIT', META],
+  ] as const
+).map(([name, license, copyrightHolder]) => ({
+  name,
+  license,
+  text: `Copyright ${copyrightHolder}\n\nLicensed under the ${license} licence: https://spdx.org/licenses/${license}.html`,
 }));
 
 /** Returns the directory of each npm package in the Android bundle, relative to the repository. */

@@ -1,4 +1,5 @@
 /** Properties of everything that the phone reads: a PC's messages and its own stored data. */
+import { inputMessageSchemas } from '@pc-mouse-control/protocol/messages/input';
 import { messageSchema } from '@pc-mouse-control/protocol/messages/message';
 import { createSchemaArbitrary, unusualString } from '@pc-mouse-control/protocol/testing/schema-arbitrary';
 import fc from 'fast-check';
@@ -17,7 +18,9 @@ const USER_ACTIONS = {
 test('no messages of a PC end the session, start a view unasked, or leave anything held or running', async () => {
   const message = createSchemaArbitrary(messageSchema);
   const commonMessage = fc.constantFrom({ t: 'edgeEnter', x: 0.5, y: 0.5 }, { t: 'viewApproved' });
+  const inputMessage = fc.oneof(...inputMessageSchemas.map(createSchemaArbitrary));
   const step = fc.oneof(
+    { arbitrary: fc.record({ channel: fc.constant('sessionChannel'), message: inputMessage }), weight: 12 },
     { arbitrary: fc.record({ channel: fc.constantFrom('sessionChannel', 'fileChannel'), message }), weight: 12 },
     fc.record({ channel: fc.constant('sessionChannel'), message: commonMessage }),
     fc.record({ channel: fc.constantFrom('sessionChannel', 'fileChannel'), bytes: fc.uint8Array() }),
@@ -30,6 +33,7 @@ test('no messages of a PC end the session, start a view unasked, or leave anythi
       const { stores, scheduler } = phone;
       const { accessibility, textField } = phone.platform;
       textField.focus();
+      phone.pcSession.setControlPings(true);
       for (const { channel, message, bytes, action, delayMs = 0 } of steps) {
         const mayView = ['pending', 'approved'].includes(stores.remoteView.approval);
         if (message !== undefined) phone.pcLink[channel].socket.sendText(JSON.stringify(message));

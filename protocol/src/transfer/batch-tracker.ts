@@ -28,7 +28,7 @@ export class BatchTracker {
     this.endTimer = new Timer(scheduler);
     this.unsubscribers = [
       history.events.on('change', (transfer, previous) => {
-        if (transfer.state !== previous?.state) this.handleStateChange(transfer);
+        if (transfer.state !== previous?.state) this.handleStateChange(transfer, previous);
       }),
       history.events.on('remove', ({ id }) => {
         if (this.runningIds.delete(id)) this.scheduleEnd();
@@ -46,15 +46,16 @@ export class BatchTracker {
     this.endTimer.cancel();
   }
 
-  private handleStateChange(transfer: Transfer): void {
+  private handleStateChange(transfer: Transfer, previous: Transfer | undefined): void {
     const { id, state, kind, direction } = transfer;
     if (state === 'running') {
       this.runningIds.add(id);
       if (this.runningIds.size === 1) this.events.emit('runStart');
       return;
     }
-    // The sender of a text sees its result at once.
-    const isResult = (state === 'done' || state === 'failed') && !(kind === 'text' && direction === 'send');
+    // The sender of a text sees its result at once, unless it fails after it was shown as done.
+    const isAlreadyShown = kind === 'text' && direction === 'send' && previous?.state !== 'done';
+    const isResult = (state === 'done' || state === 'failed') && !isAlreadyShown;
     if (isResult) this.countResult(transfer);
     if (this.runningIds.delete(id) || isResult) this.scheduleEnd();
   }

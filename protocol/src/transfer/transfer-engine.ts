@@ -8,6 +8,7 @@ import { FileSender, requeueSend } from './file-sender';
 import type { FileSystem, SourceFile } from './file-system';
 import type { ReceiveDependencies } from './incoming-file';
 import type { SendDependencies } from './outgoing-file';
+import { TextSender } from './text-sender';
 import { ignoreError, isTransferActive, isTransferRetryable, type Transfer } from './transfer';
 import { TransferHistory, type TransferHistoryDependencies } from './transfer-history';
 
@@ -22,6 +23,7 @@ export interface TransferEngineDependencies extends TransferHistoryDependencies 
 interface Connection {
   link: PeerLink;
   sender: FileSender;
+  textSender: TextSender;
   unsubscribers: (() => void)[];
 }
 
@@ -59,10 +61,12 @@ export class TransferEngine {
     this.expireTransfers();
     const pacer = new ChunkPacer(link, this.dependencies.scheduler, () => this.isPointerOnDevice);
     const sender = new FileSender(peerId, link, pacer, this.sharedDependencies);
+    const textSender = new TextSender(link, this.history);
     const receiver = this.getReceiver(peerId);
     const unsubscribers = [
       link.sessionChannel.events.on('message', (message) => {
         if (message.t === 'text') this.receiveText(peerId, message.text);
+        else textSender.handleMessage(message);
       }),
       link.fileChannel.events.on('message', (message) => {
         sender.handleMessage(message);
@@ -74,7 +78,7 @@ export class TransferEngine {
         this.expireTransfers();
       }),
     ];
-    this.connectionsByPeerId.set(peerId, { link, sender, unsubscribers });
+    this.connectionsByPeerId.set(peerId, { link, sender, textSender, unsubscribers });
     receiver.handleLinkOpen(link);
     for (const { id } of this.listSends(peerId, 'queued')) sender.enqueueFile(id);
   }
@@ -121,13 +125,8 @@ export class TransferEngine {
     if (transfer === undefined || !isTransferRetryable(transfer)) return;
     const connection = this.connectionsByPeerId.get(transfer.peerId);
     if (transfer.text !== null) {
-      connection?.link.sessionChannel.send({ t: 'text', id: transfer.wireId, text: transfer.text });
-      this.history.updateTransfer(
-        id,
-        connection?.link.sessionChannel.isOpen
-          ? { state: 'done', failureReason: null, bytesDone: transfer.sizeBytes }
-          : { failureReason: 'connectionLost' },
-      );
+      if (connection === undefined) this.history.updateTransfer(id, { failureReason: 'connectionLost' });
+      else connection.textSender.sendText(transfer, transfer.text);
     } else if (transfer.direction === 'send') {
       requeueSend(transfer, this.sharedDependencies);
       connection?.sender.enqueueFile(id);
@@ -187,6 +186,7 @@ export class TransferEngine {
     this.connectionsByPeerId.delete(peerId);
     for (const unsubscribe of connection.unsubscribers) unsubscribe();
     connection.sender.close();
+    connection.textSender.close();
     this.getReceiver(peerId).handleLinkClose(connection.link);
     for (const { id } of this.listSends(peerId, 'running')) this.history.updateTransfer(id, { state: 'queued' });
   }

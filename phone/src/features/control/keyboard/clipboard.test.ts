@@ -79,6 +79,16 @@ describe.each([
     expect(phone.toasts).toEqual([expect.stringContaining(expectedText)]);
   });
 
+  test('a reply that arrives after the timeout is not pasted into the field that has the focus by then', async () => {
+    await phone.pressKeys('ctrl+KeyV');
+    await phone.advanceTime(3_000);
+    field.focus({ text: 'another field' });
+
+    await phone.sendFromPc({ t: 'clipboard', text: 'secret' });
+
+    expect(field.text).toBe('another field');
+  });
+
   test("pastes that a disconnect interrupts do not insert the phone's own clipboard", async () => {
     phone.platform.device.clipboardText = 'stale';
     await phone.pressKeys('ctrl+KeyV', 'ctrl+KeyV');

@@ -15,6 +15,8 @@ export interface PcClipboardDependencies {
 /** Reads and writes the connected PC's clipboard. */
 export class PcClipboard {
   private resolveRequest: ((text: string | null) => void) | null = null;
+  /** Requests that timed out. Their replies are dropped, because the focus may have moved since. */
+  private overdueReplyCount = 0;
   private readonly requestTimer: Timer;
 
   constructor(private readonly dependencies: PcClipboardDependencies) {
@@ -32,6 +34,7 @@ export class PcClipboard {
       this.resolveRequest = resolve;
       this.requestTimer.start(REQUEST_TIMEOUT_MS, () => {
         notices.showCode('clipboardTimeout');
+        this.overdueReplyCount += 1;
         this.settleRequest(null);
       });
       clientSession.send({ t: 'clipboardRequest' });
@@ -47,7 +50,10 @@ export class PcClipboard {
 
   /** Returns the text of a `clipboard` message that answers no request, and otherwise `null`. */
   handleMessage(message: Message): string | null {
-    if (message.t === 'clipboardRefused') {
+    const isReply = message.t === 'clipboard' || message.t === 'clipboardRefused';
+    if (isReply && this.resolveRequest === null && this.overdueReplyCount > 0) {
+      this.overdueReplyCount -= 1;
+    } else if (message.t === 'clipboardRefused') {
       this.dependencies.notices.showCode(message.reason === 'empty' ? 'pcClipboardEmpty' : 'clipboardTooLarge');
       this.settleRequest(null);
     } else if (message.t === 'clipboard') {
@@ -57,7 +63,9 @@ export class PcClipboard {
     return null;
   }
 
+  /** Call when the link has closed. */
   cancelRequest(): void {
+    this.overdueReplyCount = 0;
     this.settleRequest(null);
   }
 

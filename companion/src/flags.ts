@@ -2,13 +2,11 @@ import { ALL_INTERFACES_HOST } from '@pc-mouse-control/node-adapters/local-inter
 import { isLocalHost, parseTypedAddress } from '@pc-mouse-control/protocol/address';
 import { EDGES, type Edge } from '@pc-mouse-control/protocol/geometry';
 import { parsePairingCode } from '@pc-mouse-control/protocol/handshake/pairing-code';
-import { DEFAULT_DISCOVERY_PORT, DEFAULT_SESSION_PORT } from '@pc-mouse-control/protocol/limits';
+import { DEFAULT_DISCOVERY_PORT, DEFAULT_SESSION_PORT, MAX_PORT } from '@pc-mouse-control/protocol/limits';
 import { isIPv4 } from 'node:net';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { StartupError } from './startup-error';
-
-const MAX_PORT = 65_535;
 
 export const HELP_TEXT = `Pc Mouse Control companion
 

@@ -1,10 +1,8 @@
-import { DEFAULT_SESSION_PORT } from './limits';
+import { DEFAULT_SESSION_PORT, MAX_PORT } from './limits';
 import type { Address } from './transport';
 
 export type AddressProblem = 'invalidHost' | 'invalidPort' | 'notLocal';
 export type ParsedAddress = { address: Address; problem: null } | { address: null; problem: AddressProblem };
-
-const MAX_PORT = 65_535;
 
 function parseOctets(host: string): number[] | null {
   if (!/^\d{1,3}(\.\d{1,3}){3}$/.test(host)) return null;

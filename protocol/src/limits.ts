@@ -3,6 +3,7 @@ const MEGABYTE = 1024 * KILOBYTE;
 
 export const DEFAULT_DISCOVERY_PORT = 47800;
 export const DEFAULT_SESSION_PORT = 47801;
+export const MAX_PORT = 65_535;
 
 export const MAX_HANDSHAKE_MESSAGE_BYTES = 4 * KILOBYTE;
 export const MAX_JSON_MESSAGE_BYTES = MEGABYTE;
@@ -34,5 +35,9 @@ export const CONTROL_PING_INTERVAL_MS = 100;
 export const POINTER_WATCHDOG_TIMEOUT_MS = 1_000;
 /** PC silence after which a version 2 receiver releases all input. */
 export const RECEIVER_SILENCE_TIMEOUT_MS = 1_250;
+
+/** Multipliers that a receiver may apply to moves. */
+export const MIN_CURSOR_SPEED = 0.5;
+export const MAX_CURSOR_SPEED = 3;
 
 export const VIEW_APPROVAL_TIMEOUT_MS = 60_000;

@@ -11,7 +11,7 @@ import type { EncoderCommand } from '../../src/features/remote-view/encoder-mess
 import type { EncoderProcess, EncoderProcessEvents } from '../../src/features/remote-view/encoder-process';
 import { RemoteViewService } from '../../src/features/remote-view/remote-view-service';
 
-export class FakeEncoderProcess implements EncoderProcess {
+class FakeEncoderProcess implements EncoderProcess {
   readonly events = createNanoEvents<EncoderProcessEvents>();
   readonly commands: EncoderCommand[] = [];
   isRunning = true;

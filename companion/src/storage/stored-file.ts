@@ -4,7 +4,7 @@ import { readFileSync, renameSync } from 'node:fs';
 import * as z from 'zod/mini';
 import { replaceFile } from './replace-file';
 
-export const STORED_FORMAT_VERSION = 1;
+const STORED_FORMAT_VERSION = 1;
 export const PRIVATE_FILE_MODE = 0o600;
 
 const envelopeSchema = z.object({ version: z.int().check(z.gte(1)), data: z.unknown() });

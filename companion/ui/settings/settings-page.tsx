@@ -1,12 +1,7 @@
 import { PHONE_SHORTCUTS } from '@pc-mouse-control/presentation/shortcuts';
-import { MAX_DEVICE_NAME_LENGTH } from '@pc-mouse-control/protocol/limits';
+import { MAX_CURSOR_SPEED, MAX_DEVICE_NAME_LENGTH, MIN_CURSOR_SPEED } from '@pc-mouse-control/protocol/limits';
 import type { ReactNode } from 'react';
-import {
-  MAX_CURSOR_SPEED,
-  MAX_PUSH_THROUGH_PX,
-  MIN_CURSOR_SPEED,
-  type Settings,
-} from '../../src/features/settings/settings';
+import { MAX_PUSH_THROUGH_PX, type Settings } from '../../src/features/settings/settings';
 import { Button } from '../components/button';
 import { useCompanion } from '../context';
 import { SliderRow, SwitchRow, TextRow } from './setting-rows';

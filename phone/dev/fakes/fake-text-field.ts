@@ -7,6 +7,7 @@ import type { EditorInfo, FieldEditor, FocusedField, InputConnection } from '../
 import type { FakeDevice } from './fake-device';
 
 const IME_ACTION_DONE = 6;
+const TYPE_CLASS_TEXT = 0x1;
 const TYPE_TEXT_PASSWORD = 0x81;
 
 export interface FieldOptions {
@@ -88,7 +89,7 @@ export class FakeInputConnection implements InputConnection {
   async getEditorInfo(): Promise<EditorInfo | null> {
     if (!this.isSupported || this.field.options === null) return null;
     const { isPassword, isMultiline, imeOptions } = this.field.options;
-    const inputType = isPassword ? TYPE_TEXT_PASSWORD : android.TYPE_CLASS_TEXT;
+    const inputType = isPassword ? TYPE_TEXT_PASSWORD : TYPE_CLASS_TEXT;
     return {
       inputType: inputType | (isMultiline ? android.TYPE_TEXT_FLAG_MULTI_LINE : 0),
       imeOptions: imeOptions ?? IME_ACTION_DONE | (isMultiline ? android.IME_FLAG_NO_ENTER_ACTION : 0),

@@ -1,12 +1,10 @@
 import { EDGES } from '@pc-mouse-control/protocol/geometry';
 import { credentialsSchema, type Credentials } from '@pc-mouse-control/protocol/handshake/credentials';
+import { MAX_CURSOR_SPEED, MIN_CURSOR_SPEED } from '@pc-mouse-control/protocol/limits';
 import { createRangeField, portField } from '@pc-mouse-control/protocol/messages/fields';
 import { parseJson, parseWithSchema } from '@pc-mouse-control/protocol/messages/message';
 import * as z from 'zod/mini';
 import type { SecretStore, SqlDatabase } from '../platform/storage';
-
-export const MIN_CURSOR_SPEED = 0.5;
-export const MAX_CURSOR_SPEED = 3;
 
 const pairedPcSchema = z.object({
   id: z.string(),

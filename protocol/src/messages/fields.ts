@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { MAX_DEVICE_NAME_LENGTH, MAX_TEXT_LENGTH } from '../limits';
+import { MAX_DEVICE_NAME_LENGTH, MAX_PORT, MAX_TEXT_LENGTH } from '../limits';
 
 const MAX_ID_LENGTH = 128;
 const CONTROL_CHARACTERS = /[\p{Cc}\u2028\u2029\u202a-\u202e\u2066-\u2069]/gu;
@@ -26,7 +26,7 @@ export const deviceKindField = z.enum(['android', 'pc']);
 export const textField = z.string().check(z.refine((text) => text.length <= MAX_TEXT_LENGTH));
 export const countField = z.int().check(z.gte(0));
 export const dimensionField = z.int().check(z.gte(1), z.lte(65_535));
-export const portField = z.int().check(z.gte(1), z.lte(65_535));
+export const portField = z.int().check(z.gte(1), z.lte(MAX_PORT));
 export const fractionField = createRangeField(0, 1);
 
 export type DeviceKind = z.infer<typeof deviceKindField>;

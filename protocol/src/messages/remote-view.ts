@@ -57,6 +57,5 @@ export const remoteViewMessageSchemas = [
 ] as const;
 
 export type VideoQuality = z.infer<typeof videoQualityField>;
-export type ViewMonitor = z.infer<typeof viewMonitorField>;
 export type ViewDeniedReason = z.infer<typeof viewDeniedReasonField>;
 export type ViewStopReason = z.infer<typeof viewStopReasonField>;

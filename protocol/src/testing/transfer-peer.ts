@@ -11,7 +11,7 @@ import { createLinkPair } from './memory-link';
 export const PEER_ID = 'peer';
 const MAX_FLUSH_COUNT = 20_000;
 
-export class MemoryTransferRepository implements TransferRepository {
+class MemoryTransferRepository implements TransferRepository {
   constructor(readonly transfersById = new Map<string, Transfer>()) {}
 
   async loadTransfers(): Promise<Transfer[]> {

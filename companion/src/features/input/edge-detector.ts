@@ -5,10 +5,10 @@ import { getDistanceToCorner, getDistanceToZone, getOutwardDelta } from '../layo
 import type { Zone } from '../layout/layout';
 import type { Settings } from '../settings/settings';
 
-export const CORNER_SIZE_PX = 8;
+const CORNER_SIZE_PX = 8;
 export const COOLDOWN_MS = 2_000;
 /** Moving this far from every zone ends a cooldown early. */
-export const COOLDOWN_RESET_DISTANCE_PX = 16;
+const COOLDOWN_RESET_DISTANCE_PX = 16;
 /** Limits desktop queries while a game keeps the pointer against an edge. */
 export const FULL_SCREEN_RECHECK_MS = 250;
 

@@ -1,3 +1,4 @@
+import { KEYPAD_NAVIGATION_CODES } from '@pc-mouse-control/protocol/input/keypad';
 import type { Modifier, MouseButton } from '@pc-mouse-control/protocol/messages/input';
 import type { KeyMessage } from '@pc-mouse-control/protocol/messages/message';
 import type { InputInjector } from '../../platform/input';
@@ -14,20 +15,6 @@ const ALL_MODIFIER_CODES = new Set(Object.values(MODIFIER_CODES).flat());
 const LOCK_CODES = new Set(['CapsLock', 'NumLock']);
 const CHARACTER_CODE_PATTERN =
   /^(Key[A-Z]|Digit\d|Intl\w+|Backquote|Minus|Equal|Bracket\w+|Backslash|Semicolon|Quote|Comma|Period|Slash)$/;
-/** What keypad keys do when they produce no text. The receiver's Num Lock may differ from the sender's. */
-const KEYPAD_NAVIGATION_CODES = new Map([
-  ['Numpad0', 'Insert'],
-  ['Numpad1', 'End'],
-  ['Numpad2', 'ArrowDown'],
-  ['Numpad3', 'PageDown'],
-  ['Numpad4', 'ArrowLeft'],
-  ['Numpad5', ''],
-  ['Numpad6', 'ArrowRight'],
-  ['Numpad7', 'Home'],
-  ['Numpad8', 'ArrowUp'],
-  ['Numpad9', 'PageUp'],
-  ['NumpadDecimal', 'Delete'],
-]);
 
 /** A soft keyboard sends text without a code. A letter that the PC's layout lacks takes its US position. */
 function getCodeOfCharacter(text: string, injector: InputInjector): string {

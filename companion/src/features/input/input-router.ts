@@ -12,7 +12,7 @@ import { ControlPings } from './control-pings';
 import { EdgeDetector, type EdgeDetectorDependencies } from './edge-detector';
 import type { SharingState } from './sharing-state';
 
-export const NEAR_ZONE_DISTANCE_PX = 200;
+const NEAR_ZONE_DISTANCE_PX = 200;
 
 export interface InputRouterDependencies extends EdgeDetectorDependencies {
   capture: InputCapture;

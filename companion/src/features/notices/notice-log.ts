@@ -3,8 +3,8 @@ import { createNanoEvents } from 'nanoevents';
 import type { Prompts } from '../../platform/shell';
 import { getNoticeText, type Notice, type NoticeReason } from './notice';
 
-export const MAX_NOTICES = 20;
-export const NOTICE_REPEAT_INTERVAL_MS = 5_000;
+const MAX_NOTICES = 20;
+const NOTICE_REPEAT_INTERVAL_MS = 5_000;
 /** These answer the user's own key press, so no peer can cause them. */
 const UNLIMITED_REASONS: NoticeReason[] = ['paused', 'resumed'];
 

@@ -25,14 +25,14 @@ export function startEncoderProcess(scriptPath: string): EncoderProcess {
   const child = fork(scriptPath, { ...options, execArgv: [], stdio: ['ignore', 'ignore', 'inherit', 'ipc'] });
   let isRunning = true;
 
-  function kill(): void {
+  function killProcess(): void {
     isRunning = false;
     child.kill('SIGKILL');
   }
 
   function handleExit(): void {
     if (!isRunning) return;
-    kill();
+    killProcess();
     events.emit('exit');
   }
 
@@ -41,5 +41,5 @@ export function startEncoderProcess(scriptPath: string): EncoderProcess {
   });
   child.on('error', handleExit);
   child.on('exit', handleExit);
-  return { events, sendCommand: (command) => void child.send(command), kill };
+  return { events, sendCommand: (command) => void child.send(command), kill: killProcess };
 }

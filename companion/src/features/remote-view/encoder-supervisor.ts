@@ -7,7 +7,7 @@ import type { EncoderCommand, EncoderReport } from './encoder-messages';
 import type { EncoderProcess } from './encoder-process';
 
 export const RESTART_DELAYS_MS = [100, 500, 1_000, 2_000];
-export const FIRST_FRAME_TIMEOUT_MS = 20_000;
+const FIRST_FRAME_TIMEOUT_MS = 20_000;
 /** A graphics driver can hang while its encoder opens. */
 export const HARDWARE_FIRST_FRAME_TIMEOUT_MS = 5_000;
 /** A process that delivered frames for this long starts a new count of failures. */

@@ -1,9 +1,8 @@
+import { MAX_CURSOR_SPEED, MIN_CURSOR_SPEED } from '@pc-mouse-control/protocol/limits';
 import { createRangeField, deviceNameField } from '@pc-mouse-control/protocol/messages/fields';
 import * as z from 'zod/mini';
 
 export const MAX_PUSH_THROUGH_PX = 500;
-export const MIN_CURSOR_SPEED = 0.5;
-export const MAX_CURSOR_SPEED = 3;
 
 export const settingsSchema = z.object({
   /** `null` selects the host name. */

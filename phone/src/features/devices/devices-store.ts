@@ -1,9 +1,9 @@
 import { clampNumber } from '@pc-mouse-control/protocol/geometry';
 import type { Credentials } from '@pc-mouse-control/protocol/handshake/credentials';
+import { MAX_CURSOR_SPEED, MIN_CURSOR_SPEED } from '@pc-mouse-control/protocol/limits';
 import { sanitizeDeviceName } from '@pc-mouse-control/protocol/messages/fields';
 import { makeObservable, observableRef, runInAction } from 'mobx';
 import { createNanoEvents } from 'nanoevents';
-import { MAX_CURSOR_SPEED, MIN_CURSOR_SPEED } from '../../storage/paired-pc-repository';
 import type { PairedPc, PairedPcChanges, PairedPcRepository } from '../../storage/paired-pc-repository';
 import type { NoticeStore } from '../notices/notice-store';
 

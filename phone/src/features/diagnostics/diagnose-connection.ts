@@ -1,7 +1,7 @@
 import type { DiscoveryStatus } from '../devices/discovery-store';
 import type { SessionFailureReason } from '../session/session-store';
 
-export const DIAGNOSTIC_STEP_NAMES = [
+const DIAGNOSTIC_STEP_NAMES = [
   'network',
   'permission',
   'discovery',

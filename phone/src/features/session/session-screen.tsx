@@ -2,11 +2,12 @@ import { mdiChevronRight, mdiContentPaste, mdiDotsVertical, mdiInformationOutlin
 import { formatRoundTrip } from '@pc-mouse-control/presentation/formatters';
 import { SPACING } from '@pc-mouse-control/presentation/tokens';
 import { formatAddress } from '@pc-mouse-control/protocol/address';
+import { MAX_CURSOR_SPEED, MIN_CURSOR_SPEED } from '@pc-mouse-control/protocol/limits';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
-import { MAX_CURSOR_SPEED, MIN_CURSOR_SPEED, type PairedPc } from '../../storage/paired-pc-repository';
+import type { PairedPc } from '../../storage/paired-pc-repository';
 import { useStores } from '../../ui/app-context';
 import { Button, IconButton } from '../../ui/button';
 import { Card, CardGroup, GroupItem } from '../../ui/card';

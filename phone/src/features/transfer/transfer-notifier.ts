@@ -9,7 +9,7 @@ import type { ForegroundService } from '../../platform/foreground-service';
 import type { NoticeStore } from '../notices/notice-store';
 
 /** Android drops notification updates that come faster than a few a second. */
-export const NOTIFICATION_INTERVAL_MS = 1_000;
+const NOTIFICATION_INTERVAL_MS = 1_000;
 
 export interface TransferNotifierDependencies {
   history: TransferHistory;

@@ -2,11 +2,11 @@ import { clampNumber } from '@pc-mouse-control/protocol/geometry';
 import type { Scheduler } from '@pc-mouse-control/protocol/scheduler';
 
 /** Queueing delay of the oldest unacknowledged frame above which no frame is encoded. */
-export const MAX_QUEUE_DELAY_MS = 80;
+const MAX_QUEUE_DELAY_MS = 80;
 /** Queueing delay above which an acknowledgement counts as late. */
 const TARGET_QUEUE_DELAY_MS = 25;
 const BASE_DELAY_WINDOW_MS = 10_000;
-export const MIN_BITS_PER_SECOND = 300_000;
+const MIN_BITS_PER_SECOND = 300_000;
 
 const MIN_MEASUREMENT_DURATION_MS = 200;
 /** The delay of a smaller frame shows the link's latency, not its capacity. */

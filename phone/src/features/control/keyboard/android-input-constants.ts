@@ -29,7 +29,6 @@ export const IME_ACTION_NONE = 1;
 export const IME_FLAG_NO_ENTER_ACTION = 0x40000000;
 
 // `InputType`
-export const TYPE_CLASS_TEXT = 0x1;
 export const TYPE_TEXT_FLAG_MULTI_LINE = 0x20000;
 export const TYPE_MASK_CLASS_AND_VARIATION = 0xfff;
 /** Text password, visible password, web password and number password, each with its class. */

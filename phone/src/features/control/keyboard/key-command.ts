@@ -1,7 +1,11 @@
+import { KEYPAD_NAVIGATION_CODES } from '@pc-mouse-control/protocol/input/keypad';
 import type { KeyMessage } from '@pc-mouse-control/protocol/messages/message';
 
-export type CaretKey = 'ArrowLeft' | 'ArrowRight' | 'ArrowUp' | 'ArrowDown' | 'Home' | 'End' | 'PageUp' | 'PageDown';
-export type EditingKey = CaretKey | 'Backspace' | 'Delete' | 'Enter' | 'Tab';
+const CARET_KEYS = ['ArrowLeft', 'ArrowRight', 'ArrowUp', 'ArrowDown', 'Home', 'End', 'PageUp', 'PageDown'] as const;
+const EDITING_KEYS = [...CARET_KEYS, 'Backspace', 'Delete', 'Enter', 'Tab'] as const;
+
+export type CaretKey = (typeof CARET_KEYS)[number];
+export type EditingKey = (typeof EDITING_KEYS)[number];
 
 export interface KeyPress {
   kind: 'key';
@@ -16,23 +20,8 @@ export type EditCommand =
 
 export type KeyCommand = EditCommand | { kind: 'globalAction'; action: 'back' | 'home' };
 
-/** Keypad keys act as these keys when Num Lock is off, which is when they carry no text. */
-const KEYS_BY_NUMPAD_CODE = new Map<string, EditingKey>([
-  ['Numpad1', 'End'],
-  ['Numpad2', 'ArrowDown'],
-  ['Numpad3', 'PageDown'],
-  ['Numpad4', 'ArrowLeft'],
-  ['Numpad6', 'ArrowRight'],
-  ['Numpad7', 'Home'],
-  ['Numpad8', 'ArrowUp'],
-  ['Numpad9', 'PageUp'],
-  ['NumpadDecimal', 'Delete'],
-]);
-
 const KEYS_BY_CODE = new Map<string, EditingKey>([
-  ...[...KEYS_BY_NUMPAD_CODE.values(), 'Backspace' as const, 'Enter' as const, 'Tab' as const].map(
-    (key) => [key, key] as const,
-  ),
+  ...EDITING_KEYS.map((key) => [key, key] as const),
   ['NumpadEnter', 'Enter'],
 ]);
 
@@ -69,7 +58,7 @@ export function planKeyCommand(message: KeyMessage): KeyCommand | null {
   const text = message.text.replace(UNPRINTABLE_CHARACTERS, '');
   const hasShift = mods.includes('shift');
   const hasCtrl = mods.includes('ctrl');
-  const key = KEYS_BY_CODE.get(code) ?? (text === '' ? KEYS_BY_NUMPAD_CODE.get(code) : undefined);
+  const key = KEYS_BY_CODE.get(text === '' ? (KEYPAD_NAVIGATION_CODES.get(code) ?? code) : code);
 
   if (mods.includes('meta')) return null;
   if (mods.includes('alt')) {

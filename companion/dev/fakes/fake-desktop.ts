@@ -33,8 +33,22 @@ export class FakeDesktop implements Desktop {
 }
 
 export class FakeClipboard implements Clipboard {
-  text = '';
   readCount = 0;
+  private content = '';
+  private changeCount = 0;
+
+  get text(): string {
+    return this.content;
+  }
+
+  set text(text: string) {
+    this.content = text;
+    this.changeCount += 1;
+  }
+
+  getChangeCount(): number {
+    return this.changeCount;
+  }
 
   async readText(): Promise<ClipboardContent> {
     this.readCount += 1;

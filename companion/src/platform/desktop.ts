@@ -28,4 +28,6 @@ export interface Clipboard {
   /** Text over `MAX_TEXT_LENGTH` is `tooLarge`; any other format is `empty`. */
   readText(): Promise<ClipboardContent>;
   writeText(text: string): Promise<void>;
+  /** Changes whenever another program sets the clipboard, to any format and even to equal content. */
+  getChangeCount(): number;
 }

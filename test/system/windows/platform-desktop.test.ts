@@ -80,6 +80,14 @@ describe('clipboard', () => {
     expect(await host.callPlatform('clipboard', 'readText')).toEqual({ kind: 'empty' });
   });
 
+  test("another program's change alters the change count", async () => {
+    const changeCount = await host.callPlatform('clipboard', 'getChangeCount');
+    await waitUntil(async () => expect(await desktop.driver.openClipboard()).toBe(true));
+    await desktop.driver.emptyClipboard();
+    await desktop.driver.closeClipboard();
+    expect(await host.callPlatform('clipboard', 'getChangeCount')).not.toBe(changeCount);
+  });
+
   test('a write waits for a program that has the clipboard open', async () => {
     await waitUntil(async () => expect(await desktop.driver.openClipboard()).toBe(true));
     const write = host.callPlatform('clipboard', 'writeText', 'delayed');

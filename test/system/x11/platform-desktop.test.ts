@@ -159,4 +159,12 @@ describe('the clipboard', () => {
     expect(await pasteFromClipboard(display)).toBe(text);
     expect(await platform.clipboard.readText()).toEqual({ kind: 'text', text });
   });
+
+  test('each copy by another program alters the change count, and a write does not', async () => {
+    await platform.clipboard.writeText('own text');
+    const changeCount = platform.clipboard.getChangeCount();
+    await platform.clipboard.writeText('own text');
+    await copyToClipboard(display, 'own text');
+    await waitUntil(() => expect(platform.clipboard.getChangeCount()).toBe(changeCount + 1));
+  });
 });

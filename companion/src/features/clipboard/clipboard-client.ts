@@ -1,13 +1,13 @@
 import type { MessageChannel } from '@pc-mouse-control/protocol/connection/message-channel';
 import type { KeyMessage, Message } from '@pc-mouse-control/protocol/messages/message';
 import { Timer, type Scheduler } from '@pc-mouse-control/protocol/scheduler';
-import type { Clipboard, ClipboardContent } from '../../platform/desktop';
+import type { Clipboard } from '../../platform/desktop';
 import type { NoticeLog } from '../notices/notice-log';
 import { readClipboard } from './clipboard-server';
-import { isDeepStrictEqual } from 'node:util';
 
-/** The time that the focused app gets to act on a copy shortcut. */
+/** After a copy shortcut, the clipboard is checked at this interval until the focused app has set it. */
 export const COPY_DELAY_MS = 150;
+export const MAX_COPY_CHECKS = 6;
 export const PASTE_TIMEOUT_MS = 1_000;
 
 export interface ClipboardClientDependencies {
@@ -30,8 +30,8 @@ function getClipboardAction({ code, mods, down }: KeyMessage): 'copy' | 'paste' 
 export class ClipboardClient {
   /** The paste shortcut and the keys after it, while the other PC's clipboard is being fetched. */
   private delayedKeys: KeyMessage[] | null = null;
-  private contentBeforeClick: Promise<ClipboardContent> | null = null;
-  private hasLocalCopy = false;
+  /** The clipboard's change count when control began, or after the last text from the other PC. */
+  private baselineChangeCount = 0;
   private lastExchangedText: string | null = null;
   private readonly copyTimer: Timer;
   private readonly pasteTimer: Timer;
@@ -47,13 +47,7 @@ export class ClipboardClient {
   }
 
   beginControl(): void {
-    this.hasLocalCopy = false;
-    this.contentBeforeClick = null;
-  }
-
-  /** A menu can copy too, so the content from before the first click is what a later paste compares with. */
-  handleClick(): void {
-    this.contentBeforeClick ??= readClipboard(this.dependencies.clipboard);
+    this.baselineChangeCount = this.dependencies.clipboard.getChangeCount();
   }
 
   endControl(): void {
@@ -64,16 +58,25 @@ export class ClipboardClient {
   handleKey(key: KeyMessage): void {
     if (this.delayedKeys !== null) return void this.delayedKeys.push(key);
     const action = getClipboardAction(key);
-    if (action === 'paste' && !this.hasLocalCopy) {
+    if (action === 'paste' && !this.hasLocalCopy()) {
       this.delayedKeys = [key];
       this.pasteTimer.start(PASTE_TIMEOUT_MS, () => this.applyDelayedKeys());
       return this.channel.send({ t: 'clipboardRequest' });
     }
+    if (action === 'copy') this.watchForCopy(this.dependencies.clipboard.getChangeCount(), MAX_COPY_CHECKS);
     this.applyKey(key);
-    if (action === 'copy') {
-      this.hasLocalCopy = true;
-      this.copyTimer.start(COPY_DELAY_MS, () => void this.sendCopiedText());
-    }
+  }
+
+  private hasLocalCopy(): boolean {
+    return this.copyTimer.isPending || this.dependencies.clipboard.getChangeCount() !== this.baselineChangeCount;
+  }
+
+  /** A shortcut that copies nothing, such as a terminal's interrupt, leaves the other PC's clipboard alone. */
+  private watchForCopy(changeCount: number, remainingCheckCount: number): void {
+    this.copyTimer.start(COPY_DELAY_MS, () => {
+      if (this.dependencies.clipboard.getChangeCount() !== changeCount) void this.sendCopiedText();
+      else if (remainingCheckCount > 1) this.watchForCopy(changeCount, remainingCheckCount - 1);
+    });
   }
 
   private handleMessage(message: Message): void {
@@ -89,17 +92,12 @@ export class ClipboardClient {
 
   private async pasteText(text: string, delayedKeys: KeyMessage[]): Promise<void> {
     const { clipboard, notices } = this.dependencies;
-    if (text !== this.lastExchangedText && !(await this.hasContentChanged())) {
+    if (text !== this.lastExchangedText) {
       await clipboard.writeText(text).catch(() => notices.addNotice('copyFailed'));
       this.lastExchangedText = text;
-      this.contentBeforeClick = null;
+      this.baselineChangeCount = clipboard.getChangeCount();
     }
     if (this.delayedKeys === delayedKeys) this.applyDelayedKeys();
-  }
-
-  private async hasContentChanged(): Promise<boolean> {
-    if (this.contentBeforeClick === null) return false;
-    return !isDeepStrictEqual(await this.contentBeforeClick, await readClipboard(this.dependencies.clipboard));
   }
 
   private applyDelayedKeys(): void {

@@ -71,7 +71,6 @@ export class DesktopInputSink implements InputSink {
 
   setButton(button: MouseButton, isDown: boolean): void {
     this.injectedInput.setButton(button, isDown);
-    this.clipboardClient.handleClick();
   }
 
   scrollWheel(dx: number, dy: number): void {

@@ -6,7 +6,7 @@ import { flushMicrotasks } from '@pc-mouse-control/protocol/testing/fake-schedul
 import { rmSync } from 'node:fs';
 import path from 'node:path';
 import { MemoryNetwork, type MemoryCompanion } from '../../../dev/testing/memory-companion';
-import { COPY_DELAY_MS, PASTE_TIMEOUT_MS } from '../clipboard/clipboard-client';
+import { COPY_DELAY_MS, MAX_COPY_CHECKS, PASTE_TIMEOUT_MS } from '../clipboard/clipboard-client';
 
 let network: MemoryNetwork;
 let host: MemoryCompanion;
@@ -224,10 +224,18 @@ describe('with the pointer on the joined PC', () => {
   });
 
   test("Ctrl+C puts the text on the host's clipboard", async () => {
-    guest.platform.clipboard.text = 'from the laptop';
     await sendInput(createKey('KeyC', { mods: ['ctrl'] }));
+    guest.platform.clipboard.text = 'from the laptop';
     await network.scheduler.advanceTimeAsync(COPY_DELAY_MS);
     expect(host.platform.clipboard.text).toBe('from the laptop');
+  });
+
+  test("Ctrl+C that copies nothing leaves the host's clipboard alone", async () => {
+    host.platform.clipboard.text = 'from the desk';
+    guest.platform.clipboard.text = 'older text';
+    await sendInput(createKey('KeyC', { mods: ['ctrl'] }));
+    await network.scheduler.advanceTimeAsync(MAX_COPY_CHECKS * COPY_DELAY_MS);
+    expect(host.platform.clipboard.text).toBe('from the desk');
   });
 
   test("a paste after copying files there keeps the joined PC's clipboard", async () => {

@@ -1,6 +1,9 @@
 import { setTimeout as waitForTimeout } from 'node:timers/promises';
 import type { Clipboard } from '../desktop';
 import type { UiThread } from './ui/ui-thread';
+import { user32 } from './win32';
+
+const GetClipboardSequenceNumber = user32.func('DWORD __stdcall GetClipboardSequenceNumber()');
 
 /** Clipboard history and clipboard managers hold the clipboard for a moment after each change. */
 const RETRY_DELAYS_MS = [10, 20, 40, 80, 160, 320, 640];
@@ -20,6 +23,7 @@ async function retryWhileBusy<Result>(accessClipboard: () => Promise<Result | 'b
 /** Access runs on the UI thread, because a read blocks while the clipboard's owner renders its data. */
 export function createWindowsClipboard(uiThread: UiThread): Clipboard {
   return {
+    getChangeCount: () => GetClipboardSequenceNumber(),
     readText: () => retryWhileBusy(() => uiThread.call('readClipboard')),
     async writeText(text) {
       await retryWhileBusy(() => uiThread.call('writeClipboard', text));

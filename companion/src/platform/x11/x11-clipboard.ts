@@ -11,6 +11,10 @@ const TRANSFER_PROPERTY = 'PC_MOUSE_CONTROL_CLIPBOARD';
 const PROPERTY_NEW_VALUE = 0;
 const UTF8_TARGETS = ['UTF8_STRING', 'text/plain;charset=utf-8'];
 
+// Values from xfixeswire.h.
+const XfixesRequest = { queryVersion: 0, selectSelectionInput: 2 } as const;
+const SET_SELECTION_OWNER_MASK = 1;
+
 function decodeText(chunks: Buffer[]): ClipboardContent {
   const text = Buffer.concat(chunks).toString().replaceAll('\r\n', '\n');
   if (text.length > MAX_TEXT_LENGTH) return { kind: 'tooLarge' };
@@ -77,13 +81,27 @@ class SelectionRead {
 export class X11Clipboard implements Clipboard {
   private readonly ownerWindow: number;
   private ownedText = '';
+  private changeCount = 0;
 
   constructor(private readonly connection: EventLoopConnection) {
     this.ownerWindow = createWindow(connection);
+    const xfixes = connection.requireExtension('XFIXES');
+    connection.queryExtensionRequest(xfixes, XfixesRequest.queryVersion, [1, 0]);
+    connection.sendExtensionRequest(xfixes, XfixesRequest.selectSelectionInput, [
+      this.ownerWindow,
+      connection.getAtom('CLIPBOARD'),
+      SET_SELECTION_OWNER_MASK,
+    ]);
+    connection.flush();
     connection.events.on('event', (type, event) => {
       if (type === EventType.selectionRequest) this.answerRequest(event);
       else if (type === EventType.selectionClear && !this.isOwner()) this.ownedText = '';
+      else if (type === xfixes.firstEvent && event.readUInt32LE(8) !== this.ownerWindow) this.changeCount += 1;
     });
+  }
+
+  getChangeCount(): number {
+    return this.changeCount;
   }
 
   readText(): Promise<ClipboardContent> {

@@ -52,6 +52,20 @@ test('a latched modifier applies to the next key only', () => {
   expect(keys).toEqual(['ctrl+c', 'c']);
 });
 
+test('latched Shift capitalizes the next letter', () => {
+  keyboard.toggleModifier('shift');
+  appendText('ü');
+  expect(keys).toEqual(['shift+Ü']);
+});
+
+test('a latched modifier is held around the next click', () => {
+  const events = [];
+  keyboard = new RemoteKeyboard(({ code, b, down }) => events.push(`${down ? 'down' : 'up'} ${code ?? b}`));
+  keyboard.toggleModifier('ctrl');
+  for (const down of [true, false, true]) keyboard.sendButton({ t: 'button', b: 'left', down });
+  expect(events).toEqual(['down ControlLeft', 'down left', 'up left', 'up ControlLeft', 'down left']);
+});
+
 test('Win twice presses that key alone', () => {
   keyboard.toggleModifier('meta');
   keyboard.toggleModifier('meta');

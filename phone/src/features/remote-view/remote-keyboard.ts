@@ -1,6 +1,6 @@
 import { MAX_TEXT_LENGTH } from '@pc-mouse-control/protocol/limits';
 import type { Modifier } from '@pc-mouse-control/protocol/messages/input';
-import type { Message } from '@pc-mouse-control/protocol/messages/message';
+import type { Message, MessageOfType } from '@pc-mouse-control/protocol/messages/message';
 import { makeAutoObservable } from 'mobx';
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 
@@ -11,6 +11,13 @@ const MAX_FIELD_LENGTH = 2_000;
 
 /** The hidden field's `maxLength`, which keeps a paste within one message. */
 export const FIELD_LENGTH_LIMIT = MAX_TEXT_LENGTH;
+
+const MODIFIER_CODES: Record<Modifier, string> = {
+  shift: 'ShiftLeft',
+  ctrl: 'ControlLeft',
+  alt: 'AltLeft',
+  meta: 'MetaLeft',
+};
 
 interface TextEdit {
   deletedText: string;
@@ -36,8 +43,10 @@ function getEditLength({ deletedText, insertedText }: TextEdit): number {
 export class RemoteKeyboard {
   /** The hidden field's value. Its caret stays at the end. */
   fieldText = FIELD_PADDING;
-  /** These apply to the next key only. */
+  /** These apply to the next key, click or drag only. */
   latchedModifiers: Modifier[] = [];
+  /** The latched modifiers that are down on the PC for the current click or drag. */
+  private heldModifiers: Modifier[] = [];
   /** The text of the field's last change, which differs from `fieldText` just after the padding was restored. */
   private reportedText = FIELD_PADDING;
 
@@ -75,8 +84,26 @@ export class RemoteKeyboard {
 
     const deletedCount = countGraphemes(deletedText);
     for (let index = 0; index < deletedCount; index++) this.pressKey('Backspace');
-    if (insertedText !== '') this.sendKey('', insertedText);
+    const isShiftOnly = this.latchedModifiers.length === 1 && this.latchedModifiers[0] === 'shift';
+    if (insertedText !== '')
+      this.sendKey('', isShiftOnly && insertedText.length === 1 ? insertedText.toUpperCase() : insertedText);
     this.fieldText = text.length < MIN_FIELD_LENGTH || text.length > MAX_FIELD_LENGTH ? FIELD_PADDING : text;
+  }
+
+  /** Sends a `button` message, holding the latched modifiers from its press to its release. */
+  sendButton(message: MessageOfType<'button'>): void {
+    if (message.down) {
+      this.heldModifiers = this.latchedModifiers;
+      this.latchedModifiers = [];
+    }
+    const keys = this.heldModifiers.map((modifier): Message => ({
+      t: 'key',
+      code: MODIFIER_CODES[modifier],
+      text: '',
+      mods: [],
+      down: message.down,
+    }));
+    for (const nextMessage of message.down ? [...keys, message] : [message, ...keys]) this.sendMessage(nextMessage);
   }
 
   private sendKey(code: string, text: string): void {

@@ -62,7 +62,7 @@ export class RemoteViewStore {
     this.pointer = new RemotePointer({
       viewport: this.viewport,
       scheduler,
-      sendMessage,
+      sendMessage: (message) => (message.t === 'button' ? this.keyboard.sendButton(message) : sendMessage(message)),
       isTrackpad: () => this.mode === 'cursor',
     });
     this.gestures = new GestureRecognizer(this.pointer, scheduler);

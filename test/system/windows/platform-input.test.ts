@@ -26,10 +26,15 @@ afterAll(() => desktop.stop());
 
 beforeEach(async () => {
   await desktop.resetEditWindow();
-  await desktop.driver.warpPointer({ x: START.x - 1, y: START.y });
-  await host.clearEvents();
-  await desktop.moveMouseBy(1, 0);
-  await waitUntil(async () => expect((await host.getEvents('localMotion')).at(-1)).toMatchObject({ position: START }));
+  // Wine can report a warp late, as a move of its own, so the positioning repeats until the last move is the intended one.
+  await waitUntil(async () => {
+    await desktop.driver.warpPointer({ x: START.x - 1, y: START.y });
+    await host.clearEvents();
+    await desktop.moveMouseBy(1, 0);
+    const assertAtStart = async () =>
+      expect((await host.getEvents('localMotion')).at(-1)).toMatchObject({ position: START });
+    await waitUntil(assertAtStart, 1_000);
+  }, 20_000);
   await host.clearEvents();
 });
 afterEach(() => stopCapture());

@@ -44,6 +44,11 @@ export class WindowClient {
     return [...this.rowsById.values()];
   }
 
+  /** Needs an earlier `getState`. */
+  sendSocketUpload(key: string, bytes: Buffer): void {
+    this.webSocket?.send(Buffer.concat([Buffer.from(`${key}\n`), bytes]));
+  }
+
   close(): void {
     this.webSocket?.terminate();
     this.webSocket = null;

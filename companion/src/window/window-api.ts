@@ -25,6 +25,11 @@ export const STATE_PATH = 'api/state';
 export const COMMAND_PATH = 'api/command';
 /** POST the whole file to this path plus its key, after an `uploadRequest` for that key. */
 export const UPLOAD_PATH_PREFIX = 'api/uploads/';
+/**
+ * A file up to this size may instead be one binary message on the WebSocket: its key, a line feed, then its bytes. A
+ * browser sends that about three times as fast as a request.
+ */
+export const MAX_SOCKET_UPLOAD_BYTES = 256 * 1024;
 /** POST; the response is a JSON string, a URL that redirects to the window once and does not contain the token. */
 export const LAUNCH_URL_PATH = 'api/launch-url';
 

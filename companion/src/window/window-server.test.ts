@@ -54,6 +54,15 @@ test('the page is served with a policy that allows only its own files', async ()
   expect(headers['content-security-policy']).toMatch(/default-src 'self'.*frame-ancestors 'none'/);
 });
 
+test('a small file can be uploaded over the WebSocket', async () => {
+  const webSocket = new WebSocket(`ws://${url.host}${url.pathname}${STATE_PATH}`, { origin: url.origin });
+  await once(webSocket, 'open');
+  webSocket.send(Buffer.from('key\nline 1\nline 2'));
+  webSocket.close();
+  await once(webSocket, 'close');
+  expect(effects).toEqual(['connection', ['key', 'line 1\nline 2']]);
+});
+
 test('a launch URL leads to the window once', async () => {
   const { pathname } = new URL(await requestLaunchUrl(server.url));
   expect(pathname).not.toContain(url.pathname);

@@ -5,16 +5,25 @@ import { readFile } from 'node:fs/promises';
 import http, { type IncomingMessage, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import path from 'node:path';
+import { Readable } from 'node:stream';
 import { text as readText } from 'node:stream/consumers';
 import { WebSocketServer, type WebSocket } from 'ws';
-import { COMMAND_PATH, LAUNCH_URL_PATH, STATE_PATH, UPLOAD_PATH_PREFIX, type CommandResult } from './window-api';
+import {
+  COMMAND_PATH,
+  LAUNCH_URL_PATH,
+  MAX_SOCKET_UPLOAD_BYTES,
+  STATE_PATH,
+  UPLOAD_PATH_PREFIX,
+  type CommandResult,
+} from './window-api';
 
 const WINDOW_HOST = '127.0.0.1';
 const TOKEN_BYTES = 24;
 const LAUNCH_URL_LIFETIME_MS = 60_000;
 export const MAX_COMMAND_BYTES = 4 * 1024 * 1024;
-/** The window sends nothing over its WebSocket. */
-const MAX_WEB_SOCKET_PAYLOAD_BYTES = 128;
+const MAX_UPLOAD_KEY_BYTES = 128;
+/** Spares an upload a pause and a resume of its socket for every read. */
+const REQUEST_BUFFER_BYTES = 1024 * 1024;
 
 const CONTENT_TYPES = new Map([
   ['.html', 'text/html; charset=utf-8'],
@@ -38,7 +47,7 @@ const SECURITY_HEADERS = new Map([
 export interface WindowServerOptions {
   uiDirectory: string;
   runCommand(input: unknown): Promise<CommandResult>;
-  acceptUpload(uploadKey: string, request: IncomingMessage): Promise<void>;
+  acceptUpload(uploadKey: string, content: Readable): Promise<void>;
   onConnection(webSocket: WebSocket): void;
 }
 
@@ -91,10 +100,19 @@ async function serveRequest(options: WindowServerOptions, route: string, respons
   sendJson(response, await options.runCommand(parseJson(await readText(request))));
 }
 
+function acceptSocketUpload(options: WindowServerOptions, message: Buffer): void {
+  const keyEndIndex = message.indexOf('\n');
+  if (keyEndIndex === -1) return;
+  void options.acceptUpload(message.toString('utf8', 0, keyEndIndex), Readable.from(message.subarray(keyEndIndex + 1)));
+}
+
 /** Serves the window on a free loopback port. */
 export async function startWindowServer(options: WindowServerOptions): Promise<WindowServer> {
   const token = randomBytes(TOKEN_BYTES).toString('hex');
-  const webSocketServer = new WebSocketServer({ noServer: true, maxPayload: MAX_WEB_SOCKET_PAYLOAD_BYTES });
+  const webSocketServer = new WebSocketServer({
+    noServer: true,
+    maxPayload: MAX_UPLOAD_KEY_BYTES + MAX_SOCKET_UPLOAD_BYTES,
+  });
   const launchPaths = new Set<string>();
   const getOrigin = (): string => `http://${WINDOW_HOST}:${(server.address() as AddressInfo).port}`;
   const createLaunchUrl = (): string => {
@@ -104,7 +122,7 @@ export async function startWindowServer(options: WindowServerOptions): Promise<W
     return getOrigin() + launchPath;
   };
   // An upload lasts as long as its transfer.
-  const server = http.createServer({ requestTimeout: 0 }, (request, response) => {
+  const server = http.createServer({ requestTimeout: 0, highWaterMark: REQUEST_BUFFER_BYTES }, (request, response) => {
     response.setHeaders(SECURITY_HEADERS);
     if (launchPaths.delete(request.url ?? '')) return void response.writeHead(303, { Location: `/${token}/` }).end();
     const route = authorizeRequest(request, token);
@@ -116,6 +134,7 @@ export async function startWindowServer(options: WindowServerOptions): Promise<W
     if (authorizeRequest(request, token) !== STATE_PATH) return void socket.destroy();
     webSocketServer.handleUpgrade(request, socket, head, (webSocket) => {
       webSocket.on('error', () => webSocket.terminate());
+      webSocket.on('message', (message: Buffer) => acceptSocketUpload(options, message));
       options.onConnection(webSocket);
     });
   });

@@ -52,19 +52,19 @@ export class CompanionConnection {
       this.rowsById.clear();
       this.updateSnapshot({ isConnected: true });
     };
-    socket.onmessage = ({ data }: MessageEvent<string>) => this.handleEvent(JSON.parse(data) as WindowEvent);
+    socket.onmessage = ({ data }: MessageEvent<string>) => this.handleEvent(JSON.parse(data) as WindowEvent, socket);
     socket.onclose = () => {
       if (!hasOpened) this.updateSnapshot({ isConnected: false });
       setTimeout(() => this.openSocket(), RECONNECT_DELAY_MS);
     };
   }
 
-  private handleEvent(event: WindowEvent): void {
+  private handleEvent(event: WindowEvent, socket: WebSocket): void {
     switch (event.type) {
       case 'state':
         return this.updateSnapshot({ state: event.state });
       case 'uploadRequest':
-        return void this.uploads.uploadFile(event.uploadKey);
+        return void this.uploads.uploadFile(event.uploadKey, socket);
       case 'transferRows':
         for (const row of event.updatedRows) this.rowsById.set(row.id, row);
         for (const id of event.removedIds) this.rowsById.delete(id);

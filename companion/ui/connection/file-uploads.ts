@@ -1,5 +1,10 @@
 import { MAX_FILES_PER_COMMAND } from '../../src/features/transfer/transfer-commands';
-import { UPLOAD_PATH_PREFIX, type CommandResult, type WindowCommand } from '../../src/window/window-api';
+import {
+  MAX_SOCKET_UPLOAD_BYTES,
+  UPLOAD_PATH_PREFIX,
+  type CommandResult,
+  type WindowCommand,
+} from '../../src/window/window-api';
 
 /** The files that the user chose in this page. A browser gives no path, so the companion requests each one when it is due. */
 export class FileUploads {
@@ -26,11 +31,12 @@ export class FileUploads {
   }
 
   /** Ignores a `key` that belongs to another window. */
-  async uploadFile(key: string): Promise<void> {
+  async uploadFile(key: string, socket: WebSocket): Promise<void> {
     const file = this.filesByKey.get(key);
     if (file === undefined) return;
     try {
-      await fetch(UPLOAD_PATH_PREFIX + key, { method: 'POST', body: file });
+      if (file.size <= MAX_SOCKET_UPLOAD_BYTES) socket.send(await new Blob([`${key}\n`, file]).arrayBuffer());
+      else await fetch(UPLOAD_PATH_PREFIX + key, { method: 'POST', body: file });
     } catch {
       // The companion also aborts an upload to cancel or pause it, so only a failed read is the file's fault.
       await file

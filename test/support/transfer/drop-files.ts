@@ -3,20 +3,20 @@ import { createReadStream, readFileSync, statSync } from 'node:fs';
 import http from 'node:http';
 import path from 'node:path';
 import { pipeline } from 'node:stream';
-import { UPLOAD_PATH_PREFIX } from '../../../companion/src/window/window-api';
+import { MAX_SOCKET_UPLOAD_BYTES, UPLOAD_PATH_PREFIX } from '../../../companion/src/window/window-api';
 import type { WindowClient } from '../window-client';
 
 const UPLOAD_BLOCK_BYTES = 1024 * 1024;
 
-function uploadFile(windowUrl: string, key: string, filePath: string): void {
-  const url = new URL(UPLOAD_PATH_PREFIX + key, windowUrl);
+function uploadFile(window: WindowClient, key: string, filePath: string): void {
   const { size } = statSync(filePath);
+  if (size <= MAX_SOCKET_UPLOAD_BYTES) return window.sendSocketUpload(key, readFileSync(filePath));
+  const url = new URL(UPLOAD_PATH_PREFIX + key, window.url);
   const headers = { Origin: url.origin, 'Content-Length': size };
   const request = http.request(url, { method: 'POST', headers }, (response) => response.resume());
   // The window ignores upload errors too: the transfer's row reports them.
   request.on('error', () => undefined);
-  if (size <= UPLOAD_BLOCK_BYTES) request.end(readFileSync(filePath));
-  else pipeline(createReadStream(filePath, { highWaterMark: UPLOAD_BLOCK_BYTES }), request, () => undefined);
+  pipeline(createReadStream(filePath, { highWaterMark: UPLOAD_BLOCK_BYTES }), request, () => undefined);
 }
 
 /** Does what the companion's window does with dropped files, for the first paired device. */
@@ -25,7 +25,7 @@ export async function dropFiles(window: WindowClient, filePaths: string[]): Prom
   const pathsByKey = new Map<string, string>(filePaths.map((filePath) => [randomUUID(), filePath]));
   window.events.on('event', (event) => {
     if (event.type === 'uploadRequest' && pathsByKey.has(event.uploadKey)) {
-      uploadFile(window.url, event.uploadKey, pathsByKey.get(event.uploadKey)!);
+      uploadFile(window, event.uploadKey, pathsByKey.get(event.uploadKey)!);
     }
   });
   const files = [...pathsByKey].map(([key, filePath]) => {

@@ -10,12 +10,12 @@ interface PacingMode {
   minWindowBytes: number;
 }
 
-const PACED_MODE: PacingMode = { queueDelayMs: 1, minWindowBytes: 24 * 1024 };
+const PACED_MODE: PacingMode = { queueDelayMs: 1, minWindowBytes: 32 * 1024 };
 /** Keeps the link full, and bounds the backlog that a crossing or a cancel has to wait for. */
 const UNPACED_MODE: PacingMode = { queueDelayMs: 100, minWindowBytes: 4 * MAX_FILE_CHUNK_BYTES };
 const MAX_WINDOW_BYTES = 64 * MAX_FILE_CHUNK_BYTES;
 const MAX_SOCKET_BUFFER_BYTES = 2 * MAX_FILE_CHUNK_BYTES;
-const MIN_CHUNK_BYTES = 8 * 1024;
+const MIN_CHUNK_BYTES = 16 * 1024;
 const CHUNKS_PER_WINDOW = 4;
 const RATE_SAMPLE_WEIGHT = 0.25;
 /** Keeps the rate finite on a coarse clock. */

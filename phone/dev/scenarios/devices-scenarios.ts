@@ -1,7 +1,7 @@
 import type { Scenario } from './scenario';
 import type { ScenarioPhone } from './scenario-phone';
 
-export const LONG_PC_NAME = 'Alexandra Featherstonehaugh’s video editing workstation in the second-floor studio';
+export const LONG_PC_NAME = 'The documentary department’s video editing workstation in the second-floor studio';
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 async function addOtherPcs(phone: ScenarioPhone): Promise<void> {

@@ -1,13 +1,14 @@
 import { ServerSession } from '@pc-mouse-control/protocol/connection/server-session';
 import type { MessageChannel } from '@pc-mouse-control/protocol/connection/message-channel';
 import type { MediaHeader, Message, MessageOfType } from '@pc-mouse-control/protocol/messages/message';
+import { scheduleInterval, type Scheduler } from '@pc-mouse-control/protocol/scheduler';
 import { FakeScheduler, flushMicrotasks } from '@pc-mouse-control/protocol/testing/fake-scheduler';
 import { createChannelPair, recordMessages } from '@pc-mouse-control/protocol/testing/memory-link';
 import { createNanoEvents } from 'nanoevents';
 import { FakeDesktop } from '../fakes/fake-desktop';
 import { FakeInputInjector } from '../fakes/fake-input';
 import { FakePrompts } from '../fakes/fake-shell';
-import type { EncoderCommand } from '../../src/features/remote-view/encoder-messages';
+import { HEARTBEAT_INTERVAL_MS, type EncoderCommand } from '../../src/features/remote-view/encoder-messages';
 import type { EncoderProcess, EncoderProcessEvents } from '../../src/features/remote-view/encoder-process';
 import { RemoteViewService } from '../../src/features/remote-view/remote-view-service';
 
@@ -15,6 +16,13 @@ class FakeEncoderProcess implements EncoderProcess {
   readonly events = createNanoEvents<EncoderProcessEvents>();
   readonly commands: EncoderCommand[] = [];
   isRunning = true;
+  readonly stopHeartbeats: () => void;
+
+  constructor(scheduler: Scheduler) {
+    this.stopHeartbeats = scheduleInterval(scheduler, HEARTBEAT_INTERVAL_MS, () =>
+      this.events.emit('report', { kind: 'heartbeat' }),
+    );
+  }
 
   sendCommand(command: EncoderCommand): void {
     this.commands.push(command);
@@ -22,6 +30,7 @@ class FakeEncoderProcess implements EncoderProcess {
 
   kill(): void {
     this.isRunning = false;
+    this.stopHeartbeats();
   }
 
   reportFrame(sequenceNumber: number): void {
@@ -75,7 +84,7 @@ export class RemoteViewFixture {
     injector: this.injector,
     prompts: this.prompts,
     startEncoder: () => {
-      this.encoders.push(new FakeEncoderProcess());
+      this.encoders.push(new FakeEncoderProcess(this.scheduler));
       return this.lastEncoder;
     },
   });

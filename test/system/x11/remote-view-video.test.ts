@@ -1,5 +1,6 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { setTimeout as waitForTimeout } from 'node:timers/promises';
+import { HEARTBEAT_TIMEOUT_MS } from '../../../companion/src/features/remote-view/encoder-supervisor';
 import { H264Decoder } from '../../support/media-decoder';
 import { clickPromptButton } from './support/prompt-buttons';
 import { showColorWindow } from '../../support/remote-viewer';
@@ -115,6 +116,23 @@ test('the view recovers from a killed encoder', async () => {
 
   await viewer.waitForColor(BACKGROUND_POINT, RED);
   await waitUntil(() => expect(viewer.store).toMatchObject({ approval: 'approved', problem: null }));
+});
+
+test('the view recovers from a hung encoder', async () => {
+  await viewer.openView();
+  process.kill(getEncoderProcessIds()[0], 'SIGSTOP');
+  await setBackground(RED);
+
+  await viewer.waitForColor(BACKGROUND_POINT, RED);
+  await waitUntil(() => expect(viewer.store).toMatchObject({ approval: 'approved', problem: null }));
+});
+
+test('a static screen keeps its encoder past the heartbeat timeout', async () => {
+  await viewer.openView();
+  const processIds = getEncoderProcessIds();
+  await waitForTimeout(2 * HEARTBEAT_TIMEOUT_MS);
+
+  expect(getEncoderProcessIds()).toEqual(processIds);
 });
 
 test('Stop on the indicator ends the view and the encoder', async () => {

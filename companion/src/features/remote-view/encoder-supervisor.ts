@@ -10,6 +10,8 @@ export const RESTART_DELAYS_MS = [100, 500, 1_000, 2_000];
 const FIRST_FRAME_TIMEOUT_MS = 20_000;
 /** A graphics driver can hang while its encoder opens. */
 export const HARDWARE_FIRST_FRAME_TIMEOUT_MS = 5_000;
+/** After the first frame, the longest time without a frame or a heartbeat. */
+export const HEARTBEAT_TIMEOUT_MS = 5_000;
 /** A process that delivered frames for this long starts a new count of failures. */
 export const STABLE_DURATION_MS = 10_000;
 /** A display mode change ends Desktop Duplication once, so only a second failure rules out the graphics adapter. */
@@ -31,7 +33,7 @@ export interface EncoderSupervisorEvents {
   failure(): void;
 }
 
-/** Keeps one encoder process running for the current settings, and restarts it after a crash. */
+/** Keeps one encoder process running for the current settings, and restarts it after a crash or a hang. */
 export class EncoderSupervisor {
   readonly events = createNanoEvents<EncoderSupervisorEvents>();
   /** From a crash until the next frame. */
@@ -80,12 +82,16 @@ export class EncoderSupervisor {
     this.encoder.events.on('report', (report) => this.handleReport(report));
     this.encoder.events.on('exit', () => this.handleFailure());
     const { isHardwareAllowed, nextSequenceNumber } = this;
-    this.timer.start(isHardwareAllowed ? HARDWARE_FIRST_FRAME_TIMEOUT_MS : FIRST_FRAME_TIMEOUT_MS, () => {
+    this.startHangTimeout(isHardwareAllowed ? HARDWARE_FIRST_FRAME_TIMEOUT_MS : FIRST_FRAME_TIMEOUT_MS);
+    this.sendCommand({ kind: 'start', bounds, quality, isHardwareAllowed, firstSequenceNumber: nextSequenceNumber });
+    this.sendConfiguration();
+  }
+
+  private startHangTimeout(timeoutMs: number): void {
+    this.timer.start(timeoutMs, () => {
       this.isHardwareAllowed = false;
       this.handleFailure();
     });
-    this.sendCommand({ kind: 'start', bounds, quality, isHardwareAllowed, firstSequenceNumber: nextSequenceNumber });
-    this.sendConfiguration();
   }
 
   private sendConfiguration(): void {
@@ -96,8 +102,10 @@ export class EncoderSupervisor {
     if (report.kind === 'video') {
       this.nextSequenceNumber = report.header.sequenceNumber + 1;
       this.firstFrameAtMs ??= this.scheduler.getMonotonicMs();
-      this.timer.cancel();
+      this.startHangTimeout(HEARTBEAT_TIMEOUT_MS);
       this.setRestarting(false);
+    } else if (report.kind === 'heartbeat' && this.firstFrameAtMs !== null) {
+      this.startHangTimeout(HEARTBEAT_TIMEOUT_MS);
     }
     this.events.emit('report', report);
   }

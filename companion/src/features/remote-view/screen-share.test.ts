@@ -1,6 +1,11 @@
 import { createMonitor } from '../../../dev/fakes/fake-desktop';
 import { RemoteViewFixture, type TestViewer } from '../../../dev/testing/remote-view-fixture';
-import { HARDWARE_FIRST_FRAME_TIMEOUT_MS, RESTART_DELAYS_MS, STABLE_DURATION_MS } from './encoder-supervisor';
+import {
+  HARDWARE_FIRST_FRAME_TIMEOUT_MS,
+  HEARTBEAT_TIMEOUT_MS,
+  RESTART_DELAYS_MS,
+  STABLE_DURATION_MS,
+} from './encoder-supervisor';
 import { POLL_INTERVAL_MS } from './screen-share';
 
 const PRIMARY_MONITOR = createMonitor('primary', { x: 0, y: 0, width: 1920, height: 1080 });
@@ -213,6 +218,22 @@ describe('encoder failure', () => {
 
     expect(fixture.encoders[0]!.isRunning).toBe(false);
     expect(fixture.lastEncoder.commands[0]).toMatchObject({ isHardwareAllowed: false });
+  });
+
+  test('an encoder that hangs after its first frame is replaced by a software one', async () => {
+    fixture.lastEncoder.reportFrame(0);
+    fixture.lastEncoder.stopHeartbeats();
+    await fixture.scheduler.advanceTimeAsync(HEARTBEAT_TIMEOUT_MS + RESTART_DELAYS_MS[0]!);
+
+    expect(fixture.encoders[0]!.isRunning).toBe(false);
+    expect(fixture.lastEncoder.commands[0]).toMatchObject({ isHardwareAllowed: false });
+  });
+
+  test('a static screen keeps its encoder', async () => {
+    fixture.lastEncoder.reportFrame(0);
+    await fixture.scheduler.advanceTimeAsync(10 * HEARTBEAT_TIMEOUT_MS);
+
+    expect(fixture.encoders).toMatchObject([{ isRunning: true }]);
   });
 
   test('crashes that do not stop end the view and tell both users', async () => {

@@ -114,7 +114,7 @@ export class ScreenShare {
     } else if (report.kind === 'audioAvailability') {
       this.isAudioAvailable = report.isAvailable;
       this.sendChangedStatus();
-    } else if (this.config.audioOn) {
+    } else if (report.kind === 'audio' && this.config.audioOn) {
       const sequenceNumber = this.nextAudioSequenceNumber++;
       // Audio that waits in the send buffer would be too late to play.
       if (this.session.channel.socket.getBufferedByteCount() > MAX_BUFFERED_BYTES_FOR_AUDIO) return;

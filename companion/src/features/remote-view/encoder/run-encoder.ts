@@ -1,11 +1,11 @@
 import { nodeScheduler } from '@pc-mouse-control/node-adapters/scheduler';
-import type { Scheduler } from '@pc-mouse-control/protocol/scheduler';
+import { scheduleInterval, type Scheduler } from '@pc-mouse-control/protocol/scheduler';
 import { AV_LOG_QUIET } from 'node-av/constants';
 import { Log, type Frame } from 'node-av/lib';
 import { on } from 'node:events';
 import { writeSync } from 'node:fs';
 import type { ScreenSource } from '../../../platform/screen-source';
-import type { EncoderCommand, EncoderReport } from '../encoder-messages';
+import { HEARTBEAT_INTERVAL_MS, type EncoderCommand, type EncoderReport } from '../encoder-messages';
 import { AudioPipeline } from './audio-pipeline';
 import { HARDWARE_CODECS, SOFTWARE_CODEC } from './h264-codecs';
 import { H264Encoder } from './h264-encoder';
@@ -46,6 +46,10 @@ async function startVideo(
     firstSequenceNumber,
   );
   video.streamFrames().catch(exitWithError);
+  // A codec can hang on a pool thread while this thread still runs.
+  scheduleInterval(scheduler, HEARTBEAT_INTERVAL_MS, () => {
+    if (!video.isEncoding) sendReport({ kind: 'heartbeat' });
+  });
   return video;
 }
 

@@ -39,6 +39,8 @@ export interface VideoPipelineDependencies<Image> {
  * next one sent. Only an image that is replaced during congestion leaves a gap in the sequence numbers.
  */
 export class VideoPipeline<Image extends { free(): void }> {
+  /** From the start of a frame's encoding until the frame is sent. */
+  isEncoding = false;
   private pendingImage: { image: Image; capturedAtMs: number } | null = null;
   /** Kept for key frames and refinement, because a static screen delivers no image. */
   private currentImage: Image | null = null;
@@ -126,7 +128,9 @@ export class VideoPipeline<Image extends { free(): void }> {
     const { bitsPerSecond } = this.congestion;
     const options = { level, bitsPerSecond, isKeyFrameRequired, elapsedMs: nowMs - this.previousFrameAtMs };
     this.previousFrameAtMs = nowMs;
+    this.isEncoding = true;
     const { payload, ...format } = await encodeImage(this.currentImage!, options);
+    this.isEncoding = false;
     const sequenceNumber = this.nextSequenceNumber++;
     const timestampUs = Math.round(capturedAtMs * 1000);
     const encodeDurationMs = Math.round(scheduler.getMonotonicMs() - capturedAtMs);

@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-import { replaceFile } from './replace-file';
+import { replaceFile, replaceFileAsync } from './replace-file';
 
 let directory: string;
 let filePath: string;
@@ -25,6 +25,13 @@ afterEach(() => {
 test('a file that is locked briefly is replaced', () => {
   jest.spyOn(fs, 'renameSync').mockImplementationOnce(createRenameFailure('EPERM'));
   replaceFile(filePath, 'new', {});
+  expect(fs.readFileSync(filePath, 'utf8')).toBe('new');
+});
+
+test('a file that is locked briefly is replaced asynchronously', async () => {
+  const rename = jest.spyOn(fs, 'rename').mockImplementationOnce(createRenameFailure('EPERM'));
+  await replaceFileAsync(filePath, 'new', {});
+  expect(rename).toHaveBeenCalledTimes(2);
   expect(fs.readFileSync(filePath, 'utf8')).toBe('new');
 });
 

@@ -2,8 +2,8 @@ import { parseJson, parseWithSchema } from '@pc-mouse-control/protocol/messages/
 import { transferSchema, type Transfer } from '@pc-mouse-control/protocol/transfer/transfer';
 import type { TransferRepository } from '@pc-mouse-control/protocol/transfer/transfer-history';
 import fs from 'node:fs/promises';
-import writeFileAtomic from 'write-file-atomic';
 import * as z from 'zod/mini';
+import { replaceFileAsync } from '../../storage/replace-file';
 import { PRIVATE_FILE_MODE, type StoredFileProblem } from '../../storage/stored-file';
 
 const JOURNAL_VERSION = 1;
@@ -74,7 +74,7 @@ export class TransferJournal implements TransferRepository {
 
   private async rewriteFile(): Promise<void> {
     const text = formatLines([{ version: JOURNAL_VERSION }, ...this.transfersById.values()]);
-    await writeFileAtomic(this.filePath, text, { mode: PRIVATE_FILE_MODE });
+    await replaceFileAsync(this.filePath, text, { mode: PRIVATE_FILE_MODE });
     this.lineCount = this.transfersById.size;
   }
 }

@@ -98,6 +98,10 @@ test('the app runs from API level 30, and targets 36, the last with implicit loc
   );
 });
 
+test('native code builds with a CMake whose Ninja accepts Windows paths over 260 characters', () => {
+  expect(readProjectFile('gradle.properties').split(/\r?\n/)).toContain('android.cmakeVersion=3.31.6');
+});
+
 test('the release workflow sets every variable that the signing configuration reads', () => {
   const workflow = readFileSync(path.join(PHONE_DIRECTORY, '../.github/workflows/build.yml'), 'utf8');
   const variableNames = new Set(readProjectFile('app/build.gradle').match(/ANDROID_KEY\w+/g));

@@ -68,7 +68,11 @@ export function createFileSystem(native: NativeModules['AndroidFileSystem']): Fi
       if (await isPartialFile(partialUri)) await mapTargetFailure(native.deletePartialFile(partialUri));
     },
     listPartialFiles: (directoryUri) => mapTargetFailure(native.listPartialFiles(directoryUri)),
-    getFreeByteCount: async (directoryUri) =>
-      directoryUri === null ? mapTargetFailure(native.getDownloadsFreeByteCount()) : null,
+    async getFreeByteCount(directoryUri) {
+      if (directoryUri !== null) return null;
+      const freeByteCount = await mapTargetFailure(native.getDownloadsFreeByteCount());
+      // `File.getUsableSpace` returns 0 when it fails. A volume that is full still fails the first write.
+      return freeByteCount === 0 ? null : freeByteCount;
+    },
   };
 }

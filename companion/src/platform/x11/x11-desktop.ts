@@ -3,6 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { UnsupportedDesktopError } from '../companion-platform';
 import type { Desktop, Monitor } from '../desktop';
 import { isLockWindow } from './lock-window';
+import type { SessionLock } from './session-lock';
 import { EventMask, EventType, NONE } from './xcb/constants';
 import type { EventLoopConnection } from './xcb/event-loop-connection';
 import { getWindowBounds, queryPointer, readListProperty, readProperty, readRectangle } from './xcb/windows';
@@ -21,7 +22,10 @@ export class X11Desktop implements Desktop {
   private readonly randr: Extension;
   private monitors: Monitor[];
 
-  constructor(private readonly connection: EventLoopConnection) {
+  constructor(
+    private readonly connection: EventLoopConnection,
+    private readonly sessionLock: SessionLock,
+  ) {
     this.randr = connection.requireExtension('RANDR');
     const version = connection.queryExtensionRequest(this.randr, RandrRequest.queryVersion, [1, 5]);
     if (version === null || version.readUInt32LE(12) < 5) {
@@ -54,7 +58,7 @@ export class X11Desktop implements Desktop {
   }
 
   isScreenLocked(): boolean {
-    return isLockWindow(this.connection, queryPointer(this.connection).window);
+    return this.sessionLock.isLocked || isLockWindow(this.connection, queryPointer(this.connection).window);
   }
 
   private updateMonitors(): void {

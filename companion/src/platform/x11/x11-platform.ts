@@ -7,6 +7,7 @@ import { X11InputInjector } from './input/x11-input-injector';
 import { requireXinput } from './input/xinput';
 import { LinuxShell } from './linux-shell';
 import { X11Prompts } from './prompts/x11-prompts';
+import { SessionLock } from './session-lock';
 import { X11Clipboard } from './x11-clipboard';
 import { X11Desktop } from './x11-desktop';
 import { EventLoopConnection } from './xcb/event-loop-connection';
@@ -42,6 +43,7 @@ function createWaylandError(): UnsupportedDesktopError {
 
 async function assemblePlatform(
   connection: EventLoopConnection,
+  sessionLock: SessionLock,
   bundleDirectory: string,
   environment: NodeJS.ProcessEnv,
 ): Promise<CompanionPlatform> {
@@ -54,7 +56,7 @@ async function assemblePlatform(
 
   const signals = new CaptureSignalSender(connection);
   const injector = new X11InputInjector(connection, signals);
-  const desktop = new X11Desktop(connection);
+  const desktop = new X11Desktop(connection, sessionLock);
   const prompts = new X11Prompts(connection, desktop);
   const platformData: X11CaptureData = {
     displayName: connection.displayName,
@@ -86,6 +88,7 @@ async function assemblePlatform(
       await capture.close();
       prompts.close();
       injector.close();
+      sessionLock.close();
       connection.close();
     },
   };
@@ -95,9 +98,11 @@ async function assemblePlatform(
 export async function createX11Platform(options: X11PlatformOptions): Promise<CompanionPlatform> {
   const { bundleDirectory, environment = process.env } = options;
   const connection = openDisplay(environment);
+  const sessionLock = new SessionLock(environment);
   try {
-    return await assemblePlatform(connection, bundleDirectory, environment);
+    return await assemblePlatform(connection, sessionLock, bundleDirectory, environment);
   } catch (error) {
+    sessionLock.close();
     connection.close();
     throw error;
   }

@@ -12,15 +12,15 @@ export interface PlatformFixture {
   platform: CompanionPlatform;
 }
 
-export function createPlatform({ environment }: XvfbDisplay): Promise<CompanionPlatform> {
+export function createPlatform({ environment }: Pick<XvfbDisplay, 'environment'>): Promise<CompanionPlatform> {
   return createX11Platform({ bundleDirectory: BUNDLE_DIRECTORY, environment });
 }
 
-export async function startPlatform(): Promise<PlatformFixture> {
+export async function startPlatform(environmentOverrides: NodeJS.ProcessEnv = {}): Promise<PlatformFixture> {
   const workerPath = path.join(COMPANION_DIRECTORY, 'src/platform/x11/input/x11-capture.worker.ts');
   const [display] = await Promise.all([startXvfb(), bundleNodePrograms([workerPath], BUNDLE_DIRECTORY)]);
   try {
-    const platform = await createPlatform(display);
+    const platform = await createPlatform({ environment: { ...display.environment, ...environmentOverrides } });
     return { display, platform };
   } catch (error) {
     await display.stop();

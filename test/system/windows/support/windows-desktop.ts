@@ -8,6 +8,7 @@ import type { DriverMethods, WindowInfo } from './desktop-driver';
 import { createKeyRecords, MOUSE_FLAGS } from './device-input';
 import type { Methods } from './method-server';
 import type { HostMethods } from './platform-host';
+import type { ScreenHostMethods } from './screen-host';
 
 export const SCREEN = { x: 0, y: 0, width: 1281, height: 801 };
 export const START_TIMEOUT_MS = 300_000;
@@ -19,6 +20,7 @@ const BUNDLE_DIRECTORY = path.join(COMPANION_DIRECTORY, 'dist/test-windows');
 const ENTRY_POINTS = [
   path.join(__dirname, 'desktop-driver.ts'),
   path.join(__dirname, 'platform-host.ts'),
+  path.join(__dirname, 'screen-host.ts'),
   path.join(COMPANION_DIRECTORY, 'src/platform/windows/input/windows-capture.worker.ts'),
   path.join(COMPANION_DIRECTORY, 'src/platform/windows/ui/windows-ui.worker.ts'),
 ];
@@ -28,6 +30,7 @@ export type Program<Local extends Methods> = { process: WineProcess } & {
   [Name in keyof Local]: (...args: Parameters<Local[Name]>) => Promise<Awaited<ReturnType<Local[Name]>>>;
 };
 export type PlatformHost = Program<HostMethods>;
+export type ScreenHost = Program<ScreenHostMethods>;
 
 async function startProgram<Local extends Methods>(wine: Wine, name: string): Promise<Program<Local>> {
   const process = wine.startNode(path.join(BUNDLE_DIRECTORY, `${name}.mjs`));
@@ -61,6 +64,10 @@ export class WindowsDesktop {
 
   startPlatformHost(): Promise<PlatformHost> {
     return startProgram(this.wine, 'platform-host');
+  }
+
+  startScreenHost(): Promise<ScreenHost> {
+    return startProgram(this.wine, 'screen-host');
   }
 
   resetEditWindow(): Promise<void> {

@@ -1,7 +1,8 @@
 import type { Rectangle } from '@pc-mouse-control/protocol/geometry';
+import { AV_PIX_FMT_BGR0, AV_PIX_FMT_BGRA } from 'node-av/constants';
 import { setTimeout as waitForTimeout } from 'node:timers/promises';
 import type { ScreenGrabber, ScreenSource } from '../../screen-source';
-import { createGrabber, openCaptureDevice } from '../../screen/capture-device';
+import { createGrabber, openCaptureDevice, type CaptureDevice } from '../../screen/capture-device';
 import { openWasapiRecorder } from '../audio/wasapi-recorder';
 import { enablePerMonitorDpiAwareness } from '../dpi-awareness';
 import { kernel32, user32 } from '../win32';
@@ -35,6 +36,17 @@ async function openDuplicationGrabber(bounds: Rectangle): Promise<ScreenGrabber>
   return createGrabber(device);
 }
 
+/** The BMP decoder reports BGR0 while every alpha byte is 0 and else BGRA, so drawing the pointer changes the format. */
+function ignoreAlphaChannel(device: CaptureDevice): CaptureDevice {
+  return {
+    async readImage() {
+      const image = await device.readImage();
+      if (image.format === AV_PIX_FMT_BGRA) image.format = AV_PIX_FMT_BGR0;
+      return image;
+    },
+  };
+}
+
 /** GDI reports no changes, so it is polled: less often while the screen stays the same, and at once after input. */
 async function openGdiGrabber(bounds: Rectangle): Promise<ScreenGrabber> {
   const device = await openCaptureDevice('gdigrab', 'desktop', {
@@ -46,7 +58,7 @@ async function openGdiGrabber(bounds: Rectangle): Promise<ScreenGrabber> {
   });
   let inputTick = getLastInputTick();
   let idleImageCount = 0;
-  return createGrabber(device, async (unchangedImageCount) => {
+  return createGrabber(ignoreAlphaChannel(device), async (unchangedImageCount) => {
     idleImageCount = Math.min(idleImageCount + 1, unchangedImageCount);
     const deadlineMs = performance.now() + Math.min(idleImageCount * INPUT_POLL_INTERVAL_MS, MAX_GDI_POLL_INTERVAL_MS);
     while (performance.now() < deadlineMs && getLastInputTick() === inputTick)

@@ -8,6 +8,7 @@ export class FakeDevice implements Device {
   readonly activity = createNanoEvents<{ toast(text: string): void }>();
   name = 'Pixel 8';
   isScreenOn = true;
+  canWakeScreen = true;
   isLockScreenActive = false;
   clipboardText = '';
   readonly toasts: string[] = [];
@@ -41,8 +42,12 @@ export class FakeDevice implements Device {
     return this.isLockScreenActive;
   }
 
+  isInteractive(): boolean {
+    return this.isScreenOn;
+  }
+
   wakeScreen(): void {
-    this.isScreenOn = true;
+    if (this.canWakeScreen) this.isScreenOn = true;
   }
 
   async setClipboardText(text: string): Promise<void> {

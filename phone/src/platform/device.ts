@@ -19,7 +19,9 @@ export interface Device {
   isInForeground(): boolean;
   /** Whether a lock screen that needs a PIN, pattern or password is active. */
   isLocked(): boolean;
-  /** Turns the screen on if it is off. */
+  /** Whether the screen is on. */
+  isInteractive(): boolean;
+  /** Asks Android to turn the screen on, which some phones ignore. */
   wakeScreen(): void;
   setClipboardText(text: string): Promise<void>;
   /** Shows a system toast, which is visible over other apps. */

@@ -1,5 +1,6 @@
 import { spy } from 'mobx';
 import { startConnectedPhone, startControlledPhone } from '../../../dev/fakes/memory-phone';
+import { WAKE_TIMEOUT_MS } from './phone-input-sink';
 
 const ENTER = { t: 'edgeEnter', x: 0.5, y: 0.5, crossingId: 7 };
 const CLICK = [
@@ -74,6 +75,29 @@ test('locking the phone during control returns the pointer', async () => {
   await phone.advanceTime(500);
 
   expect(phone.getReceivedMessages('controlUnavailable')).toMatchObject([{ reason: 'locked' }]);
+});
+
+test('a screen that does not wake returns the pointer', async () => {
+  const phone = await startConnectedPhone();
+  Object.assign(phone.platform.device, { isScreenOn: false, canWakeScreen: false });
+  await phone.sendFromPc(ENTER);
+  phone.pcSession.setControlPings(true);
+  await phone.advanceTime(WAKE_TIMEOUT_MS);
+
+  expect(phone.getReceivedMessages('controlUnavailable')).toMatchObject([{ reason: 'locked', crossingId: 7 }]);
+  expect(phone.stores.session.hasPointer).toBe(false);
+});
+
+test('a screen that wakes within the timeout keeps the pointer', async () => {
+  const phone = await startConnectedPhone();
+  Object.assign(phone.platform.device, { isScreenOn: false, canWakeScreen: false });
+  await phone.sendFromPc(ENTER);
+  phone.pcSession.setControlPings(true);
+  await phone.advanceTime(WAKE_TIMEOUT_MS - 1);
+  phone.platform.device.isScreenOn = true;
+  await phone.advanceTime(WAKE_TIMEOUT_MS);
+
+  expect(phone.stores.session.hasPointer).toBe(true);
 });
 
 test('when the service dies during control, the PC learns why and transfers still work', async () => {

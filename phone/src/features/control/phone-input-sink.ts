@@ -11,6 +11,7 @@ import { GesturePlanner } from './pointer/gesture-planner';
 
 export const CURSOR_SIZES_DP: Record<CursorSize, number> = { s: 20, m: 28, l: 40 };
 const SCROLL_PIXELS_PER_NOTCH = 40;
+export const WAKE_TIMEOUT_MS = 1_500;
 
 /** A plain copy of the settings that input needs, so that a pointer move reads no observable. */
 export interface InputOptions {
@@ -30,6 +31,7 @@ export interface PhoneInputSinkDependencies extends Pick<PhonePlatform, 'accessi
 export class PhoneInputSink implements InputSink {
   /** `null` while the PC has the pointer. */
   private cursor: Point | null = null;
+  private controlStartMs = 0;
   private readonly gestures: GesturePlanner;
 
   constructor(
@@ -54,7 +56,7 @@ export class PhoneInputSink implements InputSink {
     const { accessibility, device } = this.dependencies;
     if (this.options.isViewing) return 'viewing';
     if (!accessibility.isRunning()) return 'serviceOff';
-    return device.isLocked() ? 'locked' : null;
+    return device.isLocked() || this.isScreenOffDuringControl() ? 'locked' : null;
   }
 
   getEdge(): Edge {
@@ -79,8 +81,9 @@ export class PhoneInputSink implements InputSink {
   }
 
   beginControl(position: Point): void {
-    const { accessibility, device, keyboard, onControlChange } = this.dependencies;
+    const { accessibility, device, keyboard, scheduler, onControlChange } = this.dependencies;
     this.cursor = position;
+    this.controlStartMs = scheduler.getMonotonicMs();
     this.showCursor(position);
     this.gestures.moveCursor(position);
     device.wakeScreen();
@@ -125,6 +128,13 @@ export class PhoneInputSink implements InputSink {
 
   performAction(action: 'back' | 'home'): void {
     this.dependencies.keyboard.performGlobalAction(action);
+  }
+
+  /** Android ignored `wakeScreen`, or the power button was pressed. Input reaches no app until the screen is on. */
+  private isScreenOffDuringControl(): boolean {
+    const { device, scheduler } = this.dependencies;
+    if (this.cursor === null || scheduler.getMonotonicMs() - this.controlStartMs < WAKE_TIMEOUT_MS) return false;
+    return !device.isInteractive();
   }
 
   private showCursor(position: Point): void {

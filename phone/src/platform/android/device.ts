@@ -22,6 +22,7 @@ export function createDevice(native: NativeModules['AndroidDevice'], display: Na
     getDisplayMetrics: () => metrics,
     isInForeground: () => AppState.currentState === 'active',
     isLocked: () => native.isLocked(),
+    isInteractive: () => native.isInteractive(),
     wakeScreen: () => native.wakeScreen(),
     setClipboardText: (text) => native.setClipboardText(text),
     showToast: (text) => native.showToast(text),

@@ -74,6 +74,7 @@ export interface NativeModules {
   AndroidDevice: {
     getName(): EscapedText;
     isLocked(): boolean;
+    isInteractive(): boolean;
     wakeScreen(): void;
     showToast(text: string): void;
     setClipboardText(text: string): Promise<void>;

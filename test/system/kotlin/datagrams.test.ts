@@ -45,6 +45,13 @@ test('datagrams for a route share one bound socket, which receives the replies',
   expect(adapters.bridge.callSync('recorder', 'describeBoundSockets')).toEqual(['UDP']);
 });
 
+test('only the default socket is receiving while a second socket is bound to its route', async () => {
+  adapters.bridge.callSync('recorder', 'enableRoute');
+  const socket = await adapters.datagramNetwork.openSocket(0);
+  await socket.send('probe', echoAddress);
+  expect(adapters.bridge.callSync('recorder', 'getReceiverCountAtBind')).toBe(1);
+});
+
 test('receiving continues past the size of the read window', async () => {
   const socket = await adapters.datagramNetwork.openSocket(0);
   const text = 'x'.repeat(4_000);

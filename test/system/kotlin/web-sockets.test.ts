@@ -90,6 +90,11 @@ describe('connecting', () => {
     });
   });
 
+  test('ECONNABORTED is connectionLost', () => {
+    const failure = adapters.bridge.callSync('recorder', 'describeSocketException', 'Software caused connection abort');
+    expect(failure).toMatchObject({ reason: 'connectionLost' });
+  });
+
   test('a silent server is a timeout, and its connection is closed', async () => {
     const server = net.createServer();
     const closed = once(server, 'connection').then(([socket]) => once(socket.resume(), 'close'));

@@ -8,6 +8,7 @@ import app.pcmousecontrol.platform.jvm.NetworkRoute
 import app.pcmousecontrol.platform.jvm.RouteFinder
 import app.pcmousecontrol.platform.jvm.WebSockets
 import app.pcmousecontrol.platform.jvm.createOpusHead
+import app.pcmousecontrol.platform.jvm.describeFailure
 import app.pcmousecontrol.platform.jvm.findNalUnit
 import app.pcmousecontrol.platform.jvm.listInterfaceAddresses
 import java.io.File
@@ -16,6 +17,7 @@ import java.io.FileOutputStream
 import java.io.PrintStream
 import java.net.DatagramSocket
 import java.net.Socket
+import java.net.SocketException
 import java.util.Base64
 import java.util.Collections
 import java.util.concurrent.Executors
@@ -34,6 +36,9 @@ class Recorder :
     @Volatile
     private var hasRoute = false
 
+    @Volatile
+    private var receiverCountAtBind = 0
+
     override fun findRoute(host: String): NetworkRoute? = if (hasRoute) this else null
 
     override fun bindSocket(socket: Socket) {
@@ -41,6 +46,7 @@ class Recorder :
     }
 
     override fun bindSocket(socket: DatagramSocket) {
+        receiverCountAtBind = Thread.getAllStackTraces().keys.count { it.name == "DatagramReceiver" }
         boundSockets.add(socket)
     }
 
@@ -56,6 +62,10 @@ class Recorder :
 
     fun describeBoundSockets(): List<String> =
         boundSockets.map { if (it is Socket) "TCP, tcpNoDelay=${it.tcpNoDelay}" else "UDP" }
+
+    fun getReceiverCountAtBind(): Int = receiverCountAtBind
+
+    fun describeSocketException(message: String) = describeFailure(SocketException(message))
 
     fun getInterfaceAddresses(lanName: String) = listInterfaceAddresses { it == lanName }
 

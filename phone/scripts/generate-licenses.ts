@@ -19,24 +19,36 @@ interface Library {
 
 const META = 'Meta Platforms, Inc. and affiliates';
 
-/** Gradle dependencies and the C++ libraries inside React Native, which no npm package describes. */
+/** Gradle dependencies and the libraries inside them, which no npm package describes. */
 const NATIVE_LIBRARIES: Library[] = (
   [
     ['AndroidX', 'Apache-2.0', 'The Android Open Source Project'],
+    ['Apache Commons Codec and IO', 'Apache-2.0', 'The Apache Software Foundation'],
     ['Boost', 'BSL-1.0', 'the Boost authors'],
+    ['Brotli', 'MIT', 'the Brotli Authors'],
     ['double-conversion', 'BSD-3-Clause', 'the V8 project authors'],
     ['fast_float', 'MIT', 'the fast_float authors'],
     ['fbjni', 'Apache-2.0', META],
     ['fmt', 'MIT', 'Victor Zverovich and {fmt} contributors'],
     ['Folly', 'Apache-2.0', META],
     ['Fresco', 'MIT', META],
+    ['GIFLIB', 'MIT', 'Eric S. Raymond'],
     ['glog', 'BSD-3-Clause', 'Google Inc.'],
+    ['Gson', 'Apache-2.0', 'Google Inc.'],
     ['Hermes', 'MIT', META],
+    ['Infer annotations', 'MIT', META],
     ['javax.inject', 'Apache-2.0', 'the JSR-330 Expert Group'],
-    ['Kotlin', 'Apache-2.0', 'JetBrains s.r.o. and Kotlin Programming Language contributors'],
+    ['JSR 305', 'BSD-3-Clause', 'the JSR305 expert group'],
+    ['Kotlin and kotlinx.coroutines', 'Apache-2.0', 'JetBrains s.r.o. and Kotlin Programming Language contributors'],
+    ['libjpeg-turbo', 'IJG', 'the Independent JPEG Group and the libjpeg-turbo Project'],
+    ['libwebp', 'BSD-3-Clause', 'Google Inc.'],
+    ['Material Components for Android', 'Apache-2.0', 'The Android Open Source Project'],
     ['OkHttp and Okio', 'Apache-2.0', 'Square, Inc.'],
+    ['Public Suffix List', 'MPL-2.0', 'the Public Suffix List maintainers'],
     ['SoLoader', 'Apache-2.0', META],
     ['Yoga', 'MIT', META],
+    ['Zstandard', 'BSD-3-Clause', META],
+    ['zstd-kmp', 'Apache-2.0', 'Square, Inc.'],
   ] as const
 ).map(([name, license, copyrightHolder]) => ({
   name,
@@ -61,6 +73,15 @@ function listBundledPackagePaths(): string[] {
   return [...new Set(sources.flatMap((source) => PACKAGE_PATH_PATTERN.exec(source)?.[0] ?? []))];
 }
 
+/** Returns the directory of each autolinked Expo package, whose native code is in the APK even if nothing imports it. */
+function listAutolinkedPackagePaths(): string[] {
+  const toolArguments = [require.resolve('expo/bin/autolinking'), 'search', '--platform', 'android', '--json'];
+  const output = execFileSync(process.execPath, toolArguments, { cwd: PHONE_DIRECTORY, encoding: 'utf8' });
+  return Object.values(JSON.parse(output) as Record<string, { path: string }>)
+    .map((linkedPackage) => path.relative(REPOSITORY_DIRECTORY, linkedPackage.path))
+    .filter((packagePath) => packagePath.includes('node_modules'));
+}
+
 function readLibrary(packagePath: string): Library {
   const directory = path.join(REPOSITORY_DIRECTORY, packagePath);
   const { name, license } = JSON.parse(readFileSync(path.join(directory, 'package.json'), 'utf8')) as Library;
@@ -79,7 +100,8 @@ function readLibrary(packagePath: string): Library {
   };
 }
 
-const libraries = [...[...listBundledPackagePaths(), INLINED_PACKAGE_PATH].map(readLibrary), ...NATIVE_LIBRARIES];
+const packagePaths = [...listBundledPackagePaths(), ...listAutolinkedPackagePaths(), INLINED_PACKAGE_PATH];
+const libraries = [...packagePaths.map(readLibrary), ...NATIVE_LIBRARIES];
 const uniqueLibraries = [...new Map(libraries.map((library) => [library.name, library])).values()];
 uniqueLibraries.sort((first, second) => first.name.localeCompare(second.name, 'en'));
 writeFileSync(OUTPUT_PATH, `${JSON.stringify(uniqueLibraries, null, 2)}\n`);

@@ -63,6 +63,15 @@ test('the Android module is autolinked', () => {
   expect(libraryDirectories).toContain(path.join(MODULE_DIRECTORY, 'android'));
 });
 
+test('the licence list names every autolinked npm package', () => {
+  const packageNames = libraryDirectories
+    .filter((directory) => directory.includes('node_modules'))
+    .map((directory) => JSON.parse(readFileSync(path.join(directory, '../package.json'), 'utf8')).name);
+  const licensesPath = path.join(PHONE_DIRECTORY, 'src/features/settings/licenses.json');
+  const libraries: { name: string }[] = JSON.parse(readFileSync(licensesPath, 'utf8'));
+  expect(libraries.map(({ name }) => name)).toEqual(expect.arrayContaining(packageNames));
+});
+
 test('the app and its libraries request exactly the documented permissions', async () => {
   const libraryManifestPaths = libraryDirectories
     .map((directory) => path.join(directory, 'src/main/AndroidManifest.xml'))

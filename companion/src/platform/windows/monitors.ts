@@ -1,14 +1,13 @@
 import type { Rectangle } from '@pc-mouse-control/protocol/geometry';
 import koffi from 'koffi';
-import { createHash } from 'node:crypto';
 import type { Monitor } from '../desktop';
+import { createMonitorId, type MonitorDevice } from './monitor-id';
 import { convertRect, user32, type Handle, type Out, type Rect } from './win32';
 
 const MONITORINFOF_PRIMARY = 0x1;
 const EDD_GET_DEVICE_INTERFACE_NAME = 0x1;
 const MDT_EFFECTIVE_DPI = 0;
 const USER_DEFAULT_SCREEN_DPI = 96;
-const MONITOR_ID_LENGTH = 16;
 
 export interface WindowsMonitor extends Monitor {
   /** `bounds` without the taskbar. */
@@ -55,14 +54,13 @@ export function getMonitorInfo(handle: Handle): MonitorInfo | null {
   return GetMonitorInfoW(handle, info) ? info : null;
 }
 
-/** The device interface path names the monitor and its connector, while `\\.\DISPLAY1` can change at each boot. */
-function getMonitorId(deviceName: string): string {
-  const device = { cb: koffi.sizeof(DISPLAY_DEVICEW), DeviceID: '' };
-  EnumDisplayDevicesW(deviceName, 0, device, EDD_GET_DEVICE_INTERFACE_NAME);
-  return createHash('sha256')
-    .update(device.DeviceID || deviceName)
-    .digest('hex')
-    .slice(0, MONITOR_ID_LENGTH);
+function listMonitorDevices(displayName: string): MonitorDevice[] {
+  const devices: MonitorDevice[] = [];
+  for (let index = 0; ; index++) {
+    const device = { cb: koffi.sizeof(DISPLAY_DEVICEW), StateFlags: 0, DeviceID: '' };
+    if (!EnumDisplayDevicesW(displayName, index, device, EDD_GET_DEVICE_INTERFACE_NAME)) return devices;
+    devices.push(device);
+  }
 }
 
 function getScaleFactor(handle: Handle): number {
@@ -78,7 +76,7 @@ export function listMonitors(): WindowsMonitor[] {
     const info = getMonitorInfo(handle);
     if (info === null) return 1;
     monitors.push({
-      id: getMonitorId(info.szDevice),
+      id: createMonitorId(info.szDevice, listMonitorDevices(info.szDevice)),
       name: `Display ${monitors.length + 1}`,
       bounds: convertRect(info.rcMonitor),
       workArea: convertRect(info.rcWork),

@@ -1,5 +1,6 @@
+import type { Point } from '@pc-mouse-control/protocol/geometry';
 import type { InputMessage } from '@pc-mouse-control/protocol/messages/message';
-import { createTextRecords } from '../../../companion/src/platform/windows/input/input-records';
+import { createMoveRecord, createTextRecords } from '../../../companion/src/platform/windows/input/input-records';
 import { waitUntil } from '../../support/wait-until';
 import { MOUSE_FLAGS, VIRTUAL_KEYS } from './support/device-input';
 import {
@@ -14,6 +15,7 @@ import {
 const START = { x: 300, y: 200 };
 const ANCHOR = { x: 640, y: 400 };
 const WM_MOUSEWHEEL = 0x20a;
+const TOUCH_EXTRA_INFO = 0xff515780;
 
 let desktop: WindowsDesktop;
 let host: PlatformHost;
@@ -49,6 +51,12 @@ async function stopCapture(position = START) {
   await desktop.waitForWindows(CAPTURE_WINDOW_CLASS, 0);
 }
 
+/** Sends the mouse events that Windows synthesizes from a tap. */
+function tapTouchScreen(position: Point) {
+  const clickRecords = [MOUSE_FLAGS.leftDown, MOUSE_FLAGS.leftUp].map((dwFlags) => ({ mi: { dwFlags } }));
+  return desktop.driver.sendInput([createMoveRecord(position, SCREEN), ...clickRecords], TOUCH_EXTRA_INFO);
+}
+
 function waitForEvents(name: string, expected: unknown[]) {
   return waitUntil(async () => expect(await host.getEvents(name)).toEqual(expected));
 }
@@ -79,6 +87,13 @@ describe('local motion', () => {
       expect(await host.getEvents('localMotion')).not.toEqual([]);
     });
     await desktop.driver.enableMouseHooks();
+  });
+
+  test('excludes a tap on the edge of a touch screen', async () => {
+    await tapTouchScreen({ x: SCREEN.width - 1, y: START.y });
+    await desktop.moveMouseBy(-5, 0);
+    const position = { x: SCREEN.width - 6, y: START.y };
+    await waitForEvents('localMotion', [{ position, delta: { x: -5, y: 0 }, isButtonHeld: false }]);
   });
 
   test('reports a button only while it is held', async () => {
@@ -128,6 +143,14 @@ describe('capture', () => {
       { t: 'scroll', dx: 2, dy: 0 },
     ]);
     expect(await desktop.driver.getInputMessages()).toEqual([]);
+  });
+
+  test('a tap on a touch screen reaches the PC, and is not reported', async () => {
+    await startCapture();
+    await tapTouchScreen({ x: 100, y: 700 });
+    await desktop.moveMouseBy(7, -3);
+    await waitForEvents('input', [{ t: 'move', dx: 7, dy: -3 }]);
+    expect(await desktop.driver.getInputMessages()).toMatchObject([{ name: 'leftDown' }, { name: 'leftUp' }]);
   });
 
   test('reports scrolling that a driver posts to the window under the cursor', async () => {

@@ -133,7 +133,7 @@ function findTrayWindow(): bigint {
 
 const methods = {
   /** The events pass through the low-level hooks, as those of a device do. */
-  sendInput: (records: InputRecord[]) => records.forEach((record) => sendInput([record], 0)),
+  sendInput: (records: InputRecord[], dwExtraInfo = 0) => records.forEach((record) => sendInput([record], dwExtraInfo)),
   /** Sets the position without a device event. */
   warpPointer: ({ x, y }: Point) => void SetCursorPos(x, y),
   getPointerPosition: () => getCursorPosition()!,

@@ -9,7 +9,7 @@ import { HookMonitor } from './hook-monitor';
 import { KeyboardDecoder } from './keyboard-decoder';
 import { foregroundKeyboardLayout, isVirtualKeyDown } from './keyboard-layout';
 import { createKeyboardHook, createMouseHook } from './low-level-hooks';
-import { MouseDecoder } from './mouse-decoder';
+import { isPenOrTouchEvent, MouseDecoder } from './mouse-decoder';
 import { WindowsPointer } from './windows-pointer';
 
 /** Connects the low-level hooks to the capture state machine. The calling thread must retrieve messages. */
@@ -28,8 +28,10 @@ export class HookCapture implements CaptureBackend {
 
   private readonly mouseHook = createMouseHook((message, event) => {
     this.hookMonitor.handleHookCall();
-    if (event.dwExtraInfo !== this.injectionMarker) return this.mouse.handleHookEvent(message, event);
-    this.mouse.trackOwnEvent(message, event);
+    // A pen or touch position is absolute, so its distance from the anchor is not a delta.
+    const isUnreported = event.dwExtraInfo === this.injectionMarker || isPenOrTouchEvent(event.dwExtraInfo);
+    if (!isUnreported) return this.mouse.handleHookEvent(message, event);
+    this.mouse.trackUnreportedEvent(message, event);
     return 'pass';
   });
 

@@ -1,6 +1,6 @@
 import { getBoundingRectangle, type Point } from '@pc-mouse-control/protocol/geometry';
 import fc from 'fast-check';
-import { MouseDecoder } from './mouse-decoder';
+import { isPenOrTouchEvent, MouseDecoder } from './mouse-decoder';
 
 const WM_MOUSEMOVE = 0x200;
 const MONITORS = [
@@ -70,7 +70,7 @@ describe('local motion', () => {
 
   test("a delta starts from where this process's own input left the pointer", () => {
     const { decoder, sink, moveTo } = createDecoder();
-    decoder.trackOwnEvent(WM_MOUSEMOVE, { pt: { x: 50, y: 50 }, mouseData: 0, time: 0 });
+    decoder.trackUnreportedEvent(WM_MOUSEMOVE, { pt: { x: 50, y: 50 }, mouseData: 0, time: 0 });
     moveTo(51, 50);
     expect(sink.handleLocalMotion.mock.calls.map(([motion]) => motion.delta)).toEqual([{ x: 1, y: 0 }]);
   });
@@ -154,6 +154,16 @@ test('the extra buttons are Back and Forward', () => {
     ['back', true],
     ['forward', false],
   ]);
+});
+
+test.each([
+  ['a mouse', 0, false],
+  ['a pen', 0xff515701, true],
+  ['a touch screen', 0xff515780, true],
+  ['a touch screen, sign-extended', 0xffffffffff515780n, true],
+  ['another program', 0xffffffff, false],
+])('pen and touch detection of the dwExtraInfo of %s', (_name, dwExtraInfo, expected) => {
+  expect(isPenOrTouchEvent(dwExtraInfo)).toBe(expected);
 });
 
 test('captured moves add up exactly, wherever other programs put the pointer in between', () => {

@@ -1,6 +1,7 @@
 import { clampPoint, getDistance, type Point, type Rectangle } from '@pc-mouse-control/protocol/geometry';
 import type { MouseButton } from '@pc-mouse-control/protocol/messages/input';
 import type { CaptureStateMachine, Disposition } from '../../capture/capture-state-machine';
+import type { IntPtr } from '../win32';
 import { WHEEL_DELTA, XBUTTON1 } from './input-records';
 
 const WM_MOUSEMOVE = 0x200;
@@ -14,6 +15,8 @@ export const WM_MOUSEWHEEL = 0x20a;
 const WM_XBUTTONDOWN = 0x20b;
 const WM_XBUTTONUP = 0x20c;
 export const WM_MOUSEHWHEEL = 0x20e;
+const MI_WP_SIGNATURE = 0xff515700n;
+const SIGNATURE_MASK = 0xffffff00n;
 
 const BUTTON_MESSAGES = new Map<number, { button: MouseButton | 'extra'; isDown: boolean }>([
   [WM_LBUTTONDOWN, { button: 'left', isDown: true }],
@@ -49,6 +52,11 @@ type MouseSink = Pick<
   CaptureStateMachine,
   'handleLocalMotion' | 'handleCapturedMove' | 'handleButton' | 'handleScroll'
 >;
+
+/** Whether Windows synthesized the mouse event from a pen or a touch screen. A touchpad counts as a mouse. */
+export function isPenOrTouchEvent(dwExtraInfo: IntPtr): boolean {
+  return (BigInt(dwExtraInfo) & SIGNATURE_MASK) === MI_WP_SIGNATURE;
+}
 
 function isSamePoint(first: Point, second: Point): boolean {
   return first.x === second.x && first.y === second.y;
@@ -88,8 +96,8 @@ export class MouseDecoder {
     this.warpPointer(origin, position);
   }
 
-  /** Follows an event that this process injected, without reporting it. */
-  trackOwnEvent(message: number, event: MouseHookEvent): void {
+  /** Updates the position from an event that only the PC receives, such as one that this process injected. */
+  trackUnreportedEvent(message: number, event: MouseHookEvent): void {
     if (message === WM_MOUSEMOVE && this.anchor === null) this.position = this.limitToScreen(event.pt);
   }
 

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { setTimeout as waitForTimeout } from 'node:timers/promises';
 import { waitUntil } from '../../support/wait-until';
 import {
+  MENU_CLASS,
   POPUP_CLASS,
   SCREEN,
   START_TIMEOUT_MS,
@@ -205,6 +206,15 @@ describe('tray icon', () => {
     await desktop.openTrayMenu();
     await desktop.sendKeys(code);
     await waitForEvents(eventName, [null]);
+  });
+
+  test('the menu works again after Escape dismissed it', async () => {
+    await desktop.openTrayMenu();
+    await desktop.sendKeys('Escape');
+    await desktop.waitForWindows(MENU_CLASS, 0);
+    await desktop.openTrayMenu();
+    await desktop.sendKeys('KeyP');
+    await waitForEvents('togglePause', [null]);
   });
 });
 

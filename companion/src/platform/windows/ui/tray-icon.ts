@@ -13,6 +13,7 @@ import { createIcon } from './vector-graphics';
 const NIM_ADD = 0;
 const NIM_MODIFY = 1;
 const NIM_DELETE = 2;
+const NIM_SETFOCUS = 3;
 const NIM_SETVERSION = 4;
 const NIF_MESSAGE = 0x1;
 const NIF_ICON = 0x2;
@@ -79,6 +80,7 @@ const CreatePopupMenu = user32.func('HANDLE __stdcall CreatePopupMenu()');
 const AppendMenuW = user32.func('BOOL __stdcall AppendMenuW(HANDLE, UINT, uintptr_t, str16)');
 const SetMenuDefaultItem = user32.func('BOOL __stdcall SetMenuDefaultItem(HANDLE, UINT, UINT)');
 const TrackPopupMenuEx = user32.func('BOOL __stdcall TrackPopupMenuEx(HANDLE, UINT, int, int, HWND, void *)');
+const GetForegroundWindow = user32.func('HWND __stdcall GetForegroundWindow()');
 const DestroyMenu = user32.func('BOOL __stdcall DestroyMenu(HANDLE)');
 
 const TASKBAR_CREATED_MESSAGE: number = RegisterWindowMessageW('TaskbarCreated');
@@ -170,5 +172,7 @@ export class TrayIcon {
     DestroyMenu(menu);
     const item = MENU_ITEMS[itemId - 1];
     if (item !== undefined) this.reportCommand(item.command);
+    // Escape leaves the keyboard focus in the hidden window.
+    else if (GetForegroundWindow() === this.window) Shell_NotifyIconW(NIM_SETFOCUS, this.getIdentity());
   }
 }

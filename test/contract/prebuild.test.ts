@@ -111,6 +111,12 @@ test('native code builds with a CMake whose Ninja accepts Windows paths over 260
   expect(readProjectFile('gradle.properties').split(/\r?\n/)).toContain('android.cmakeVersion=3.31.6');
 });
 
+test('a release build never reuses the JavaScript bundle of an earlier build', () => {
+  expect(readProjectFile('app/build.gradle')).toMatch(
+    /'createBundleReleaseJsAndAssets'\) \{\s+task\.outputs\.upToDateWhen \{ false \}/,
+  );
+});
+
 test('the release workflow sets every variable that the signing configuration reads', () => {
   const workflow = readFileSync(path.join(PHONE_DIRECTORY, '../.github/workflows/build.yml'), 'utf8');
   const variableNames = new Set(readProjectFile('app/build.gradle').match(/ANDROID_KEY\w+/g));

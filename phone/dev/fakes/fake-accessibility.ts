@@ -6,7 +6,6 @@ import type { AccessibilityService, Stroke } from '../../src/platform/accessibil
 import type { Device } from '../../src/platform/device';
 
 const TOUCH_SLOP_DP = 8;
-const LONG_PRESS_TIMEOUT_MS = 500;
 
 /** One finger from touch to lift, classified as an Android view would. */
 export interface RecordedTouch {
@@ -30,6 +29,7 @@ export class FakeAccessibilityService implements AccessibilityService {
   cursorSizeDp = 0;
   isSoftKeyboardHidden = false;
   isScreenKeptOn = false;
+  longPressTimeoutMs = 500;
   openSettingsCount = 0;
   readonly strokes: Stroke[] = [];
   readonly touches: RecordedTouch[] = [];
@@ -67,6 +67,10 @@ export class FakeAccessibilityService implements AccessibilityService {
 
   isRunning(): boolean {
     return this.isServiceRunning;
+  }
+
+  getLongPressTimeoutMs(): number {
+    return this.longPressTimeoutMs;
   }
 
   openSettings(): void {
@@ -145,7 +149,7 @@ export class FakeAccessibilityService implements AccessibilityService {
   private recordTouch(points: Point[], durationMs: number): void {
     const start = points[0]!;
     const slopPx = TOUCH_SLOP_DP * this.device.getDisplayMetrics().density;
-    const stationaryKind = durationMs >= LONG_PRESS_TIMEOUT_MS ? 'longPress' : 'tap';
+    const stationaryKind = durationMs >= this.longPressTimeoutMs ? 'longPress' : 'tap';
     const kind = points.some((point) => getDistance(start, point) > slopPx) ? 'swipe' : stationaryKind;
     const touch: RecordedTouch = { kind, start, end: points.at(-1)! };
     this.contact = null;

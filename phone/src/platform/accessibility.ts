@@ -17,6 +17,8 @@ export interface Stroke {
 export interface AccessibilityService {
   readonly events: Emitter<{ runningChange(isRunning: boolean): void }>;
   isRunning(): boolean;
+  /** The user's "Touch & hold delay" setting. */
+  getLongPressTimeoutMs(): number;
   openSettings(): void;
   /** Turns the service off in Android's settings. */
   disableService(): void;

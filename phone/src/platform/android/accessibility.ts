@@ -21,6 +21,7 @@ export function createAccessibilityService(
     events,
     openSettings,
     isRunning: () => native.isRunning(),
+    getLongPressTimeoutMs: () => native.getLongPressTimeoutMs(),
     disableService: () => native.disableService(),
     showCursor: ({ x, y }, sizeDp) => native.showCursor(x, y, sizeDp),
     moveCursor: (x, y) => native.moveCursor(x, y),

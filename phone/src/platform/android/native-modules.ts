@@ -106,6 +106,7 @@ export interface NativeModules {
 
   AndroidAccessibility: NativeEmitter<{ onRunningChange: { isRunning: boolean } }> & {
     isRunning(): boolean;
+    getLongPressTimeoutMs(): number;
     disableService(): void;
     showCursor(x: number, y: number, sizeDp: number): void;
     moveCursor(x: number, y: number): void;

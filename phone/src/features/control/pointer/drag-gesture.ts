@@ -1,6 +1,6 @@
 import { getDistance, type Point } from '@pc-mouse-control/protocol/geometry';
 import { InputSignal, isSamePoint, TouchContact, type Gesture, type GestureContext } from './gesture';
-import { LONG_PRESS_DURATION_MS, SEGMENT_DURATION_MS, SETTLE_DURATION_MS } from './gesture';
+import { getLongPressDurationMs, SEGMENT_DURATION_MS, SETTLE_DURATION_MS } from './gesture';
 
 export const CLICK_MAX_DISTANCE_PX = 8;
 
@@ -47,7 +47,8 @@ export class DragGesture implements Gesture {
     }
 
     // A finger that has not moved would tap if it lifted before the long-press timeout.
-    const remainingHoldMs = this.hasMoved ? 0 : LONG_PRESS_DURATION_MS - (scheduler.getMonotonicMs() - touchedAtMs);
+    const heldMs = scheduler.getMonotonicMs() - touchedAtMs;
+    const remainingHoldMs = this.hasMoved ? 0 : getLongPressDurationMs(accessibility) - heldMs;
     if (this.ending === 'aborted')
       await contact.liftAt(contact.position, Math.max(SETTLE_DURATION_MS, remainingHoldMs));
     else await contact.liftAt(this.target, Math.max(SEGMENT_DURATION_MS, remainingHoldMs));

@@ -7,8 +7,8 @@ import type { DisplayMetrics } from '../../../platform/device';
 export const SEGMENT_DURATION_MS = 16;
 /** A finger that rests this long before lifting causes no fling. */
 export const SETTLE_DURATION_MS = 100;
-/** Longer than Android's default long-press timeout plus its tap timeout. */
-export const LONG_PRESS_DURATION_MS = 600;
+/** Time for the app to detect a long press before the finger lifts. */
+const LONG_PRESS_MARGIN_MS = 200;
 
 export interface GestureContext {
   accessibility: AccessibilityService;
@@ -22,6 +22,10 @@ export interface Gesture {
 
 export function getDisplayBounds({ widthPx, heightPx }: DisplayMetrics): Rectangle {
   return { x: 0, y: 0, width: widthPx, height: heightPx };
+}
+
+export function getLongPressDurationMs(accessibility: AccessibilityService): number {
+  return accessibility.getLongPressTimeoutMs() + LONG_PRESS_MARGIN_MS;
 }
 
 export function isSamePoint(first: Point, second: Point): boolean {

@@ -42,6 +42,15 @@ describe('left button', () => {
     expect(await finishGestures()).toEqual([{ kind: 'longPress', start: CENTER, end: CENTER }]);
   });
 
+  test('a stationary hold of 301 ms is a long press with a long-press timeout of 1,500 ms', async () => {
+    accessibility.longPressTimeoutMs = 1_500;
+    await phone.sendFromPc(PRESS);
+    await phone.advanceTime(301);
+    await phone.sendFromPc(RELEASE);
+
+    expect(await finishGestures()).toEqual([{ kind: 'longPress', start: CENTER, end: CENTER }]);
+  });
+
   test('a move of 9 px puts the finger down at the press position', async () => {
     await phone.sendFromPc(PRESS, { t: 'move', dx: 9, dy: 0 });
 
@@ -109,7 +118,8 @@ describe('left button', () => {
 });
 
 describe('other buttons', () => {
-  test('the right button is a long press', async () => {
+  test.each([400, 1_500])('the right button is a long press with a long-press timeout of %i ms', async (timeoutMs) => {
+    accessibility.longPressTimeoutMs = timeoutMs;
     await phone.sendFromPc({ ...PRESS, b: 'right' }, { ...RELEASE, b: 'right' });
 
     expect(await finishGestures()).toEqual([{ kind: 'longPress', start: CENTER, end: CENTER }]);

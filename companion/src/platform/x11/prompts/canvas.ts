@@ -1,6 +1,7 @@
 import type { TextVariant } from '@pc-mouse-control/presentation/tokens';
 import { TYPOGRAPHY } from '@pc-mouse-control/presentation/tokens';
 import type { Point, Rectangle, Size } from '@pc-mouse-control/protocol/geometry';
+import koffi from 'koffi';
 import { createLazyValue, loadLibrary, type Pointer } from '../native-library';
 
 const CAIRO_FORMAT_RGB24 = 1;
@@ -19,6 +20,7 @@ const loadGraphics = createLazyValue(() => {
     createSurface: bindCairo<Pointer>(
       'void *cairo_image_surface_create_for_data(void *data, int format, int width, int height, int stride)',
     ),
+    flushSurface: bindCairo('void cairo_surface_flush(void *surface)'),
     destroySurface: bindCairo('void cairo_surface_destroy(void *surface)'),
     createContext: bindCairo<Pointer>('void *cairo_create(void *surface)'),
     destroyContext: bindCairo('void cairo_destroy(void *cr)'),
@@ -121,17 +123,21 @@ export class Canvas {
 export function renderPixels(size: Size, scaleFactor: number, drawContent: (canvas: Canvas) => void): Buffer {
   const graphics = loadGraphics();
   const stride = size.width * BYTES_PER_PIXEL;
-  const pixels = Buffer.alloc(stride * size.height);
+  const byteCount = stride * size.height;
+  // Cairo keeps this pointer between calls, which koffi does not allow for a buffer.
+  const pixels: Pointer = koffi.alloc('uint8', byteCount);
   const surface = graphics.createSurface(pixels, CAIRO_FORMAT_RGB24, size.width, size.height, stride);
   const context = graphics.createContext(surface);
   try {
     graphics.scale(context, scaleFactor, scaleFactor);
     drawContent(new Canvas(context));
+    graphics.flushSurface(surface);
+    return Buffer.from(koffi.view(pixels, byteCount).slice(0));
   } finally {
     graphics.destroyContext(context);
     graphics.destroySurface(surface);
+    koffi.free(pixels);
   }
-  return pixels;
 }
 
 export function measureText(block: TextBlock, scaleFactor: number): Size {

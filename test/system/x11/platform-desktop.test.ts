@@ -3,6 +3,7 @@ import { createX11Platform } from '../../../companion/src/platform/x11/x11-platf
 import { UnsupportedDesktopError } from '../../../companion/src/platform/companion-platform';
 import { loadLibrary } from '../../../companion/src/platform/x11/native-library';
 import { EventType, WindowClass } from '../../../companion/src/platform/x11/xcb/constants';
+import { EventLoopConnection } from '../../../companion/src/platform/x11/xcb/event-loop-connection';
 import { createWindow, queryPointer, sendEvent, writeProperty } from '../../../companion/src/platform/x11/xcb/windows';
 import { XConnection } from '../../../companion/src/platform/x11/xcb/x-connection';
 import { waitUntil } from '../../support/wait-until';
@@ -36,6 +37,26 @@ describe('an unsupported desktop', () => {
   test('names a missing library and its package', () => {
     expect(() => loadLibrary('libmissing.so.1', 'libmissing1')).toThrow(/libmissing\.so\.1.*package libmissing1/);
   });
+});
+
+test("an event listener's error is rethrown from the event loop, not from the next native call", async () => {
+  const [receiver, sender] = [new EventLoopConnection(display.name), new XConnection(display.name)];
+  const window = createWindow(receiver);
+  queryPointer(receiver);
+  receiver.events.on('event', () => {
+    throw new Error('listener failed');
+  });
+  const scheduleImmediate = jest.spyOn(globalThis, 'setImmediate').mockImplementation();
+  try {
+    sendEvent(sender, window, 0, EventType.clientMessage, [window]);
+    sender.close();
+    await waitUntil(() => expect(scheduleImmediate).toHaveBeenCalled());
+    expect(scheduleImmediate.mock.calls[0][0]).toThrow('listener failed');
+    expect(() => queryPointer(receiver)).not.toThrow();
+  } finally {
+    scheduleImmediate.mockRestore();
+    receiver.close();
+  }
 });
 
 describe('monitors', () => {

@@ -1,4 +1,5 @@
 import koffi from 'koffi';
+import { pollDescriptor, type PollHandle } from '../descriptor-poll';
 import type { Pointer } from '../native-library';
 import { loadSdBus } from './sd-bus-bindings';
 
@@ -36,7 +37,7 @@ export class BooleanWatcher {
   private readonly signalHandler = this.sdBus.registerHandler(() => this.requestValue());
   private readonly replyHandler = this.sdBus.registerHandler((reply) => this.handleReply(reply));
   private readonly bus: Pointer | null;
-  private pollHandle: ReturnType<typeof koffi.node.poll> | null = null;
+  private pollHandle: PollHandle | null = null;
   private isClosed = false;
 
   constructor(
@@ -109,6 +110,6 @@ export class BooleanWatcher {
     const fileDescriptor = sdBus.getFileDescriptor(bus);
     if (status < 0 || fileDescriptor < 0) return this.close();
     const pollEvents = { readable: true, writable: (sdBus.getPollEvents(bus) & POLLOUT) !== 0 };
-    this.pollHandle = koffi.node.poll(fileDescriptor, pollEvents, () => this.processMessages());
+    this.pollHandle = pollDescriptor(fileDescriptor, pollEvents, () => this.processMessages());
   }
 }

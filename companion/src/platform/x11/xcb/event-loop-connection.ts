@@ -1,11 +1,11 @@
-import koffi from 'koffi';
 import { createNanoEvents } from 'nanoevents';
+import { pollDescriptor } from '../descriptor-poll';
 import { getEventType, XConnection } from './x-connection';
 
 /** A connection whose events are dispatched by Node's event loop. */
 export class EventLoopConnection extends XConnection {
   readonly events = createNanoEvents<{ event(type: number, event: Buffer): void; disconnect(): void }>();
-  private readonly pollHandle = koffi.node.poll(this.fileDescriptor, { readable: true }, () => this.handleReadable());
+  private readonly pollHandle = pollDescriptor(this.fileDescriptor, { readable: true }, () => this.handleReadable());
   private isDispatchScheduled = false;
 
   override flush(): void {

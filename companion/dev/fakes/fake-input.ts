@@ -66,6 +66,7 @@ export class FakeInputInjector implements InputInjector {
   readonly heldButtons = new Set<MouseButton>();
   readonly heldKeys = new Set<string>();
   typedText = '';
+  discardCount = 0;
   readonly codesByLetter = new Map<string, string>();
   /** Every call but moves, such as `down left`, `up KeyA`, `scroll 0 1` or `type é`. */
   readonly actions: string[] = [];
@@ -97,6 +98,10 @@ export class FakeInputInjector implements InputInjector {
   typeText(text: string): void {
     this.typedText += text;
     this.actions.push(`type ${text}`);
+  }
+
+  discardQueuedKeys(): void {
+    this.discardCount++;
   }
 
   private recordPress(heldNames: Set<string>, name: string, isDown: boolean): void {

@@ -51,4 +51,6 @@ export interface InputInjector {
   findLetterCode(letter: string): string | null;
   /** Types exactly `text`, whatever the layout, Caps Lock and held Shift keys. */
   typeText(text: string): void;
+  /** Long text is typed over time. This drops its remainder and the key presses behind it, and keeps the releases. */
+  discardQueuedKeys(): void;
 }

@@ -49,6 +49,16 @@ test('text with more missing characters than spare keys arrives in order with th
   await expectText(`${text}\n`);
 });
 
+test('discarding drops the rest of a long text and the press behind it, and keeps a release', async () => {
+  injector.setKey('ShiftLeft', true);
+  injector.typeText('A'.repeat(100_000));
+  tapKey('Enter');
+  injector.setKey('ShiftLeft', false);
+  injector.discardQueuedKeys();
+  tapKey('KeyB');
+  await waitUntil(() => expect(window.getText()).toMatch(/^A{0,99999}b$/));
+});
+
 test('text ignores Caps Lock and a held Shift, and leaves both as they were', async () => {
   tapKey('CapsLock');
   injector.typeText('aBé1');

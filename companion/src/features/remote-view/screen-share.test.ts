@@ -174,6 +174,19 @@ describe('input', () => {
     ]);
   });
 
+  test('ending the view discards the text that is still queued', async () => {
+    await viewer.sendMessages({ t: 'viewStop' });
+
+    expect(fixture.injector.discardCount).toBe(1);
+  });
+
+  test('locking the PC discards the text that is still queued', async () => {
+    fixture.desktop.isLocked = true;
+    await fixture.scheduler.advanceTimeAsync(POLL_INTERVAL_MS);
+
+    expect(fixture.injector.discardCount).toBe(1);
+  });
+
   test('a button stays held while the viewer answers pings', async () => {
     fixture.lastEncoder.reportFrame(0);
     await viewer.sendMessages(PRESS);

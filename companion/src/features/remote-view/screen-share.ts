@@ -75,6 +75,7 @@ export class ScreenShare {
   close(): void {
     for (const unsubscribe of this.subscriptions) unsubscribe();
     this.supervisor.stopProcess();
+    this.dependencies.injector.discardQueuedKeys();
     this.input.releaseAll();
   }
 
@@ -93,6 +94,8 @@ export class ScreenShare {
   private updateCapture(): void {
     this.monitors = this.dependencies.desktop.getMonitors();
     this.isScreenLocked = this.dependencies.desktop.isScreenLocked();
+    // The rest of a pasted text would go into the password field.
+    if (this.isScreenLocked) this.dependencies.injector.discardQueuedKeys();
     this.supervisor.applySettings({
       bounds: this.isCapturing ? this.getViewedMonitor().bounds : null,
       quality: this.config.quality,

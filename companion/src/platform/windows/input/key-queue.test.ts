@@ -3,7 +3,8 @@ import { createKeyRecord, createTextRecords, type InputRecord } from './input-re
 import { BATCH_INTERVAL_MS, BATCH_RECORD_COUNT, KeyQueue } from './key-queue';
 
 const LONG_TEXT = 'Größe 🙂\r\n'.repeat(100);
-const SHIFT_RELEASE = createKeyRecord(0xa0, 0x2a, false);
+const SHIFT_KEY = [0xa0, 0x2a] as const;
+const SHIFT_RELEASE = createKeyRecord(...SHIFT_KEY, false);
 
 function createQueue() {
   const sentRecords: InputRecord[] = [];
@@ -16,7 +17,7 @@ afterEach(() => jest.useRealTimers());
 test('short text and keys are sent synchronously', () => {
   const { queue, sentRecords } = createQueue();
   queue.addText('ab');
-  queue.addKey(SHIFT_RELEASE);
+  queue.addKey(...SHIFT_KEY, false);
   expect(sentRecords).toEqual([...createTextRecords('ab'), SHIFT_RELEASE]);
   expect(jest.getTimerCount()).toBe(0);
 });
@@ -32,7 +33,7 @@ test('long text is sent one batch per interval', () => {
 test('a key waits for the text before it', () => {
   const { queue, sentRecords } = createQueue();
   queue.addText(LONG_TEXT);
-  queue.addKey(SHIFT_RELEASE);
+  queue.addKey(...SHIFT_KEY, false);
   jest.runAllTimers();
   expect(sentRecords).toEqual([...createTextRecords(LONG_TEXT), SHIFT_RELEASE]);
 });
@@ -40,16 +41,17 @@ test('a key waits for the text before it', () => {
 test('text beyond the queue limit is dropped, and a key is not', () => {
   const { queue, sentRecords } = createQueue();
   for (const character of 'abc') queue.addText(character.repeat(MAX_TEXT_LENGTH));
-  queue.addKey(SHIFT_RELEASE);
+  queue.addKey(...SHIFT_KEY, false);
   jest.runAllTimers();
   expect(sentRecords.slice(-3)).toEqual([...createTextRecords('b'), SHIFT_RELEASE]);
 });
 
-test('close drops the queued text and sends the queued release', () => {
+test('discarding drops the queued text and press, and sends the queued release', () => {
   const { queue, sentRecords } = createQueue();
   queue.addText(LONG_TEXT);
-  queue.addKey(SHIFT_RELEASE);
-  queue.close();
+  queue.addKey(...SHIFT_KEY, true);
+  queue.addKey(...SHIFT_KEY, false);
+  queue.discardQueuedKeys();
   jest.runAllTimers();
   expect(sentRecords.slice(BATCH_RECORD_COUNT)).toEqual([SHIFT_RELEASE]);
 });

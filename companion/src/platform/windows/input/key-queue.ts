@@ -1,5 +1,5 @@
 import { MAX_TEXT_LENGTH } from '@pc-mouse-control/protocol/limits';
-import { createTextRecords, type InputRecord } from './input-records';
+import { createKeyRecord, createTextRecords, type InputRecord } from './input-records';
 
 /** Even, so that a batch never ends between a character's press and its release. */
 export const BATCH_RECORD_COUNT = 64;
@@ -12,13 +12,13 @@ const MAX_QUEUED_BATCH_COUNT = (2 * MAX_TEXT_LENGTH) / BATCH_RECORD_COUNT;
  * text is sent in batches, between which the event loop runs.
  */
 export class KeyQueue {
-  private readonly batches: { records: InputRecord[]; isText: boolean }[] = [];
+  private readonly batches: { records: InputRecord[]; isKeyRelease: boolean }[] = [];
   private timer: NodeJS.Timeout | undefined;
 
   constructor(private readonly sendRecords: (records: InputRecord[]) => void) {}
 
-  addKey(record: InputRecord): void {
-    this.batches.push({ records: [record], isText: false });
+  addKey(virtualKey: number, scanCode: number, isDown: boolean): void {
+    this.batches.push({ records: [createKeyRecord(virtualKey, scanCode, isDown)], isKeyRelease: !isDown });
     if (this.timer === undefined) this.sendBatches();
   }
 
@@ -27,16 +27,16 @@ export class KeyQueue {
     if (this.batches.length > MAX_QUEUED_BATCH_COUNT) return;
     const records = createTextRecords(text);
     for (let index = 0; index < records.length; index += BATCH_RECORD_COUNT) {
-      this.batches.push({ records: records.slice(index, index + BATCH_RECORD_COUNT), isText: true });
+      this.batches.push({ records: records.slice(index, index + BATCH_RECORD_COUNT), isKeyRelease: false });
     }
     if (this.timer === undefined) this.sendBatches();
   }
 
-  /** Drops the queued text, and sends the queued keys, which may release a held key. */
-  close(): void {
+  /** Drops the queued text and presses, and sends the queued releases, whose keys may be held. */
+  discardQueuedKeys(): void {
     clearTimeout(this.timer);
     this.timer = undefined;
-    this.sendRecords(this.batches.splice(0).flatMap(({ records, isText }) => (isText ? [] : records)));
+    this.sendRecords(this.batches.splice(0).flatMap(({ records, isKeyRelease }) => (isKeyRelease ? records : [])));
   }
 
   private sendBatches(): void {

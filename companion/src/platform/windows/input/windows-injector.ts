@@ -3,7 +3,7 @@ import type { MouseButton } from '@pc-mouse-control/protocol/messages/input';
 import { KEYS_BY_CODE, KEYS_BY_SCAN_CODE } from '../../capture/key-codes';
 import type { InputInjector } from '../../input';
 import { getCursorPosition, GetSystemMetrics } from '../win32';
-import { createButtonRecord, createKeyRecord, createMoveRecord, WheelAccumulator } from './input-records';
+import { createButtonRecord, createMoveRecord, WheelAccumulator } from './input-records';
 import { KeyQueue } from './key-queue';
 import { foregroundKeyboardLayout, getVirtualKey } from './keyboard-layout';
 import { sendInput } from './send-input';
@@ -52,7 +52,7 @@ export class WindowsInjector implements InputInjector {
     const scanCode = KEYS_BY_CODE.get(code)?.scanCode;
     if (scanCode === undefined) return;
     const virtualKey = VIRTUAL_KEYS_BY_CODE.get(code) ?? getVirtualKey(scanCode);
-    this.keyQueue.addKey(createKeyRecord(virtualKey, scanCode, isDown));
+    this.keyQueue.addKey(virtualKey, scanCode, isDown);
   }
 
   /** A letter's virtual key is its upper-case character code, also in a layout that types no Latin letters. */
@@ -65,7 +65,11 @@ export class WindowsInjector implements InputInjector {
     this.keyQueue.addText(text);
   }
 
+  discardQueuedKeys(): void {
+    this.keyQueue.discardQueuedKeys();
+  }
+
   close(): void {
-    this.keyQueue.close();
+    this.discardQueuedKeys();
   }
 }

@@ -52,6 +52,11 @@ export class KeyboardInjector {
     if (this.resumeTimer === null) this.runActions();
   }
 
+  discardQueuedKeys(): void {
+    this.actions = this.actions.slice(this.nextActionIndex).filter((action) => 'code' in action && !action.isDown);
+    this.nextActionIndex = 0;
+  }
+
   findLetterCode(letter: string): string | null {
     const key = this.findKey(this.xkb.convertCodePointToKeysym(letter.charCodeAt(0)), this.layout.readState());
     return key === null ? null : convertKeycodeToCode(key.keycode);

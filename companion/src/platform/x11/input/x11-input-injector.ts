@@ -62,6 +62,10 @@ export class X11InputInjector implements InputInjector {
     this.keyboard.typeText(text);
   }
 
+  discardQueuedKeys(): void {
+    this.keyboard.discardQueuedKeys();
+  }
+
   /** The XTest devices outlive this connection, so whatever is held must be released. */
   close(): void {
     this.heldButtons.forEach((button) => this.setButton(button, false));

@@ -18,8 +18,9 @@ export const androidUiPlatform: UiPlatform = {
   VideoView: requireNativeView<ViewProps>('AndroidVideo'),
   performHaptic: (kind) => void performAndroidHapticsAsync(HAPTICS[kind]),
   setKeepAwake(isAwake) {
-    // Both reject once the Activity is gone, and its window's flag with it.
-    (isAwake ? activateKeepAwakeAsync : deactivateKeepAwake)(KEEP_AWAKE_TAG).catch(() => undefined);
+    // Both reject once the Activity is gone. That leaves the tag set, which would make the next activation do nothing.
+    deactivateKeepAwake(KEEP_AWAKE_TAG).catch(() => undefined);
+    if (isAwake) activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(() => undefined);
   },
   setImmersiveMode: (isImmersive) => getNativeModule('AndroidDisplay').setImmersiveMode(isImmersive),
 };

@@ -24,7 +24,14 @@ export class XvfbDisplay {
     readonly name: string,
     private readonly server: ChildProcess,
   ) {
-    const overrides = { DISPLAY: name, XDG_SESSION_TYPE: 'x11', WAYLAND_DISPLAY: undefined, LC_ALL: 'C.UTF-8' };
+    const overrides = {
+      DISPLAY: name,
+      XDG_SESSION_TYPE: 'x11',
+      WAYLAND_DISPLAY: undefined,
+      // The companion would follow the lock state of the developer's own desktop.
+      DBUS_SESSION_BUS_ADDRESS: undefined,
+      LC_ALL: 'C.UTF-8',
+    };
     this.environment = { ...process.env, ...overrides };
   }
 

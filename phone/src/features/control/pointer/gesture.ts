@@ -5,7 +5,7 @@ import type { DisplayMetrics } from '../../../platform/device';
 
 /** One display frame: the duration of each segment of a live stroke. */
 export const SEGMENT_DURATION_MS = 16;
-/** A finger that rests this long before lifting causes no fling. */
+/** The duration of a last stroke that is to cause no fling. */
 export const SETTLE_DURATION_MS = 100;
 /** Time for the app to detect a long press before the finger lifts. */
 const LONG_PRESS_MARGIN_MS = 200;

@@ -142,7 +142,7 @@ describe('wheel', () => {
     await phone.sendFromPc({ t: 'scroll', dy: 1 });
 
     expect(await finishGestures()).toEqual([
-      { kind: 'swipe', start: CENTER, end: { x: 540, y: 1200 - 40 * scrollSpeed } },
+      { kind: 'swipe', start: CENTER, end: { x: 539, y: 1200 - 40 * scrollSpeed } },
     ]);
   });
 
@@ -167,11 +167,18 @@ describe('wheel', () => {
     expect(accessibility.strokes).toEqual([]);
   });
 
-  test('the finger rests before it lifts, so the content does not fling', async () => {
+  test('the finger moves slowly by 1 px across the swipe before it lifts, so the content does not fling', async () => {
     await phone.sendFromPc({ t: 'scroll', dy: 2 });
     await finishGestures();
 
-    expect(accessibility.strokes.at(-1)).toMatchObject({ points: [{ y: 800 }], durationMs: 100, willContinue: false });
+    expect(accessibility.strokes.at(-1)).toMatchObject({
+      points: [
+        { x: 540, y: 800 },
+        { x: 539, y: 800 },
+      ],
+      durationMs: 100,
+      willContinue: false,
+    });
   });
 
   test('a scroll longer than the screen is split into swipes with the exact total', async () => {

@@ -50,6 +50,15 @@ function getSafeStartBounds({ widthPx, heightPx, density }: DisplayMetrics): Rec
   return { x: inset, y: inset, width: widthPx - 2 * inset, height: heightPx - 2 * inset };
 }
 
+/**
+ * One pixel from `end`, across the swipe's direction. Android can keep the last velocity of a finger that then stands
+ * still, and fling the content; one slow move resets that velocity.
+ */
+function getLiftPosition(start: Point, end: Point): Point {
+  const crossAxis = Math.abs(end.y - start.y) >= Math.abs(end.x - start.x) ? 'x' : 'y';
+  return { ...end, [crossAxis]: end[crossAxis] > 0 ? end[crossAxis] - 1 : 1 };
+}
+
 /** Swipes from the cursor until `backlog` is used up. The finger stays down between wheel events. */
 export class ScrollGesture implements Gesture {
   /** Once set, new wheel events need a new gesture. */
@@ -91,7 +100,7 @@ export class ScrollGesture implements Gesture {
       // Travel that remains here did not fit on the display, and needs a new swipe.
       else if (this.backlog.isEnoughForStroke || !(await this.waitForWheel())) break;
     }
-    await contact.liftAt(contact.position, SETTLE_DURATION_MS);
+    await contact.liftAt(getLiftPosition(start, contact.position), SETTLE_DURATION_MS);
     if (contact.isCancelled) this.backlog.clear();
   }
 

@@ -255,7 +255,7 @@ describe('injection', () => {
   });
 
   test('text of several batches is typed exactly, before a later key', async () => {
-    const text = 'Größe 🙂 '.repeat(12);
+    const text = 'Größe 🙂 '.repeat(24);
     await host.callPlatform('injector', 'typeText', text);
     for (const isDown of [true, false]) await host.callPlatform('injector', 'setKey', 'KeyA', isDown);
     await waitForEditText(`${text}a`);

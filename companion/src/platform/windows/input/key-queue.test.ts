@@ -1,6 +1,6 @@
 import { MAX_TEXT_LENGTH } from '@pc-mouse-control/protocol/limits';
 import { createKeyRecord, createTextRecords, type InputRecord } from './input-records';
-import { BATCH_INTERVAL_MS, BATCH_RECORD_COUNT, KeyQueue } from './key-queue';
+import { BATCH_INTERVAL_MS, BATCH_RECORD_COUNT, CHARACTER_INTERVAL_MS, KeyQueue } from './key-queue';
 
 const LONG_TEXT = 'Größe 🙂\r\n'.repeat(100);
 const SHIFT_KEY = [0xa0, 0x2a] as const;
@@ -14,12 +14,19 @@ function createQueue() {
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-test('short text and keys are sent synchronously', () => {
+test('a character and a key are sent synchronously', () => {
   const { queue, sentRecords } = createQueue();
-  queue.addText('ab');
+  queue.addText('a');
   queue.addKey(...SHIFT_KEY, false);
-  expect(sentRecords).toEqual([...createTextRecords('ab'), SHIFT_RELEASE]);
+  expect(sentRecords).toEqual([...createTextRecords('a'), SHIFT_RELEASE]);
   expect(jest.getTimerCount()).toBe(0);
+});
+
+test('short text is sent one character per interval', () => {
+  const { queue, sentRecords } = createQueue();
+  queue.addText('abc');
+  jest.advanceTimersByTime(CHARACTER_INTERVAL_MS);
+  expect(sentRecords).toEqual(createTextRecords('ab'));
 });
 
 test('long text is sent one batch per interval', () => {

@@ -10,7 +10,7 @@ const USES = [
 
 const EXCLUSIONS = [
   'It is not used to collect personal data or for advertising.',
-  'It reads nothing else on your screen, and never stores what you type.',
+  'It reads no other text on your screen, and never stores what you type.',
 ];
 
 /** The disclosure of what the accessibility service reads, and when. */

@@ -1,6 +1,6 @@
 // @peculiar/x509 requires this polyfill to be loaded first.
 import 'reflect-metadata';
-import { X509CertificateGenerator } from '@peculiar/x509';
+import { KeyUsageFlags, KeyUsagesExtension, X509CertificateGenerator } from '@peculiar/x509';
 import { KeyObject, webcrypto } from 'node:crypto';
 import type { TlsIdentity } from './certificate';
 
@@ -15,6 +15,8 @@ export async function createTlsIdentity(): Promise<TlsIdentity> {
     notAfter: new Date(Date.UTC(2120, 0)),
     signingAlgorithm: ALGORITHM,
     keys,
+    // Without an extension the library encodes an empty list, which RFC 5280 forbids.
+    extensions: [new KeyUsagesExtension(KeyUsageFlags.digitalSignature, true)],
   });
   return {
     certificatePem: certificate.toString('pem'),

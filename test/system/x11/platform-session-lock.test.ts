@@ -74,6 +74,15 @@ describe.each([
     service.process.kill('SIGCONT');
     await waitForLockState(true);
   });
+
+  test('does not delay the start while the bus hangs', async () => {
+    const service = await startService(buses[busName]);
+    await service.setLocked(true);
+    buses[busName].daemon.kill('SIGSTOP');
+    await startPlatformOnBuses();
+    buses[busName].daemon.kill('SIGCONT');
+    await waitForLockState(true);
+  });
 });
 
 test('a screen saver that is installed but not running is not started', async () => {

@@ -14,7 +14,10 @@ const LOGIND_LOCKED_HINT: BooleanSource = {
   signalMatch: "member='PropertiesChanged',arg0='org.freedesktop.login1.Session'",
 };
 
-/** Cinnamon cannot be relied on to set logind's hint. */
+/**
+ * Cinnamon cannot be relied on to set logind's hint. Its built-in screen saver is active only while locked. The
+ * separate cinnamon-screensaver is active whenever it shows, and counts as a lock like any screen saver's window.
+ */
 const CINNAMON_SCREEN_SAVER: BooleanSource = {
   serviceName: 'org.cinnamon.ScreenSaver',
   objectPath: '/org/cinnamon/ScreenSaver',

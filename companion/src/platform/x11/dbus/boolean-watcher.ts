@@ -1,5 +1,6 @@
 import koffi from 'koffi';
-import { pollDescriptor, type PollHandle } from '../descriptor-poll';
+import { getSystemErrorName } from 'node:util';
+import { startDescriptorPoll, type PollHandle } from '../descriptor-poll';
 import type { Pointer } from '../native-library';
 import { loadSdBus } from './sd-bus-bindings';
 
@@ -7,9 +8,8 @@ const TYPE_BOOLEAN = 'b'.charCodeAt(0);
 const TYPE_STRING = 's'.charCodeAt(0);
 const TYPE_VARIANT = 'v'.charCodeAt(0);
 const POLLOUT = 4;
-/** A late reply is still valid, and the bus answers for a service that exits. No timer is needed then. */
+/** A late reply is still valid, and the bus sends an error reply when the service exits, so calls never time out. */
 const INFINITE_TIMEOUT_US = 2n ** 64n - 1n;
-const OWNER_CHANGE_MATCH = "sender='org.freedesktop.DBus',member='NameOwnerChanged'";
 
 /** A D-Bus method that returns a boolean, and the signal that announces a change of its result. */
 export interface BooleanSource {
@@ -18,18 +18,20 @@ export interface BooleanSource {
   interfaceName: string;
   methodName: string;
   methodArguments: string[];
+  /** Whether the reply wraps the boolean in a variant, as that of `Properties.Get` does. */
   isReplyVariant: boolean;
-  /** The keys of a match rule other than `type` and `sender`. */
+  /** The conditions of the signal's match rule other than `type` and `sender`. */
   signalMatch: string;
 }
 
 function checkStatus(status: number, operation: string): void {
-  if (status < 0) throw new Error(`${operation} failed with errno ${-status}`);
+  if (status < 0) throw new Error(`${operation} failed with ${getSystemErrorName(status)}`);
 }
 
 /**
  * Caches a service's boolean, and reads it again after its signal and when the service starts or exits. It never
- * blocks and has no timer. `value` is `false` without the service or the bus.
+ * blocks and has no timer. `value` is `false` before the first reply and without the service. If the connection
+ * fails, the watcher closes itself, and `value` stays `false`.
  */
 export class BooleanWatcher {
   value = false;
@@ -40,6 +42,7 @@ export class BooleanWatcher {
   private pollHandle: PollHandle | null = null;
   private isClosed = false;
 
+  /** Throws if libsystemd is missing or no bus listens at `busAddress`. */
   constructor(
     busAddress: string,
     private readonly source: BooleanSource,
@@ -71,12 +74,15 @@ export class BooleanWatcher {
     sdBus.setAddress(bus, busAddress);
     sdBus.setBusClient(bus, 1);
     checkStatus(sdBus.startBus(bus), `sd_bus_start for busAddress ${busAddress}`);
-    for (const match of [`sender='${serviceName}',${signalMatch}`, `${OWNER_CHANGE_MATCH},arg0='${serviceName}'`]) {
-      const status = sdBus.addMatch(bus, null, `type='signal',${match}`, this.signalHandler, null, null);
-      checkStatus(status, `sd_bus_add_match_async for match ${match}`);
-    }
+    this.subscribeToSignal(`sender='${serviceName}',${signalMatch}`);
+    this.subscribeToSignal(`sender='org.freedesktop.DBus',member='NameOwnerChanged',arg0='${serviceName}'`);
     this.requestValue();
     this.processMessages();
+  }
+
+  private subscribeToSignal(match: string): void {
+    const status = this.sdBus.addMatch(this.bus, null, `type='signal',${match}`, this.signalHandler, null, null);
+    checkStatus(status, `sd_bus_add_match_async for match ${match}`);
   }
 
   private requestValue(): void {
@@ -110,6 +116,6 @@ export class BooleanWatcher {
     const fileDescriptor = sdBus.getFileDescriptor(bus);
     if (status < 0 || fileDescriptor < 0) return this.close();
     const pollEvents = { readable: true, writable: (sdBus.getPollEvents(bus) & POLLOUT) !== 0 };
-    this.pollHandle = pollDescriptor(fileDescriptor, pollEvents, () => this.processMessages());
+    this.pollHandle = startDescriptorPoll(fileDescriptor, pollEvents, () => this.processMessages());
   }
 }

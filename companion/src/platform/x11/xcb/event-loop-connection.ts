@@ -1,11 +1,13 @@
 import { createNanoEvents } from 'nanoevents';
-import { pollDescriptor } from '../descriptor-poll';
+import { startDescriptorPoll } from '../descriptor-poll';
 import { getEventType, XConnection } from './x-connection';
 
 /** A connection whose events are dispatched by Node's event loop. */
 export class EventLoopConnection extends XConnection {
   readonly events = createNanoEvents<{ event(type: number, event: Buffer): void; disconnect(): void }>();
-  private readonly pollHandle = pollDescriptor(this.fileDescriptor, { readable: true }, () => this.handleReadable());
+  private readonly pollHandle = startDescriptorPoll(this.fileDescriptor, { readable: true }, () =>
+    this.handleReadable(),
+  );
   private isDispatchScheduled = false;
 
   override flush(): void {

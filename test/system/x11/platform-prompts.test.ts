@@ -9,11 +9,19 @@ const KEYBOARD_DELAY_MS = 1_000;
 
 let display, platform, abortController;
 
+/** Waits until Openbox has handled a request. A map request that arrives during its startup can stay queued. */
+async function startWindowManager() {
+  display.startProgram('openbox');
+  await waitUntil(async () => {
+    await display.runXdotool('set_num_desktops', 1);
+    expect(await display.runXdotool('get_num_desktops')).toBe('1\n');
+  });
+}
+
 beforeEach(async () => {
   ({ display, platform } = await startPlatform());
   abortController = new AbortController();
-  display.startProgram('openbox');
-  await waitUntil(() => display.runXdotool('get_num_desktops'));
+  await startWindowManager();
 });
 
 afterEach(() => stopPlatform({ display, platform }));

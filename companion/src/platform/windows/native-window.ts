@@ -12,8 +12,12 @@ export const WM_DISPLAYCHANGE = 0x7e;
 export const WM_TIMER = 0x113;
 export const WM_APP = 0x8000;
 const HWND_TOPMOST = -1;
+const SWP_NOSIZE = 0x1;
+const SWP_NOMOVE = 0x2;
+const SWP_NOZORDER = 0x4;
 const SWP_NOACTIVATE = 0x10;
 const SWP_SHOWWINDOW = 0x40;
+const SWP_HIDEWINDOW = 0x80;
 
 /** Returns the message's result, or `undefined` for default processing. */
 export type MessageHandler = (message: number, wParam: IntPtr, lParam: IntPtr) => IntPtr | undefined;
@@ -139,6 +143,11 @@ export class NativeWindow {
   /** Shows the window above all others without taking the focus. */
   showTopmost({ x, y, width, height }: Rectangle): void {
     SetWindowPos(this.handle, HWND_TOPMOST, x, y, width, height, SWP_NOACTIVATE | SWP_SHOWWINDOW);
+  }
+
+  /** Avoids `ShowWindow`, whose first call in a process can replace `nCmdShow` with the value in `STARTUPINFO`. */
+  hide(): void {
+    SetWindowPos(this.handle, 0, 0, 0, 0, 0, SWP_NOSIZE | SWP_NOMOVE | SWP_NOZORDER | SWP_NOACTIVATE | SWP_HIDEWINDOW);
   }
 
   /** Starts or restarts the window's one periodic `WM_TIMER`. */

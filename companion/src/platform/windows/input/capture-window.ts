@@ -18,7 +18,6 @@ const WS_EX_LAYERED = 0x80000;
 const LWA_ALPHA = 0x2;
 /** A window with an alpha of 0 is transparent to the mouse, and would not get to choose the cursor. */
 const MINIMUM_ALPHA = 1;
-const SW_HIDE = 0;
 const WM_SETCURSOR = 0x20;
 const WM_INPUT = 0xff;
 const HID_USAGE_PAGE_GENERIC = 0x1;
@@ -40,7 +39,6 @@ koffi.proto('void __stdcall WinEventProc(HANDLE, DWORD, HWND, LONG, LONG, DWORD,
 const SetLayeredWindowAttributes = user32.func(
   'BOOL __stdcall SetLayeredWindowAttributes(HWND, DWORD, uint8_t, DWORD)',
 );
-const ShowWindow = user32.func('BOOL __stdcall ShowWindow(HWND, int)');
 const SetCursor = user32.func('HANDLE __stdcall SetCursor(HANDLE)');
 const GetMessageExtraInfo = user32.func('LPARAM __stdcall GetMessageExtraInfo()');
 const RegisterRawInputDevices = user32.func(
@@ -98,7 +96,7 @@ export class CaptureWindow {
   }
 
   showCursor(): void {
-    ShowWindow(this.window.handle, SW_HIDE);
+    this.window.hide();
   }
 
   setRawInputEnabled(isEnabled: boolean): void {

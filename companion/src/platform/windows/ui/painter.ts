@@ -99,8 +99,9 @@ export class Painter {
   measureText(text: string, variant: TextVariant, maxWidth: number): Size {
     const context: Handle = CreateCompatibleDC(null);
     const rect = { ...createEmptyRect(), right: Math.round(maxWidth * this.scale) };
-    SelectObject(context, this.getFont(variant));
+    const previousFont: Handle = SelectObject(context, this.getFont(variant));
     DrawTextW(context, text, -1, rect, DT_CALCRECT | DT_WORDBREAK | DT_EDITCONTROL | DT_NOPREFIX);
+    SelectObject(context, previousFont);
     DeleteDC(context);
     return { width: Math.ceil(rect.right / this.scale), height: Math.ceil(rect.bottom / this.scale) };
   }
@@ -122,8 +123,9 @@ export class Painter {
     const { width, height } = this.scaleBounds({ x: 0, y: 0, ...drawing });
     const bitmap = createBitmap(drawing, this.colors, this.scale, this.colors[background]);
     const sourceContext: Handle = CreateCompatibleDC(context);
-    SelectObject(sourceContext, bitmap);
+    const previousBitmap: Handle = SelectObject(sourceContext, bitmap);
     BitBlt(context, 0, 0, width, height, sourceContext, 0, 0, SRCCOPY);
+    SelectObject(sourceContext, previousBitmap);
     DeleteDC(sourceContext);
     DeleteObject(bitmap);
   }

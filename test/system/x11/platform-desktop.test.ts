@@ -10,6 +10,7 @@ import { waitUntil } from '../../support/wait-until';
 import { copyToClipboard, pasteFromClipboard } from './support/clipboard';
 import { startPlatform, stopPlatform } from './support/platform-fixture';
 import { openRecordingWindow } from './support/recording-window';
+import { startWindowManager } from './support/window-manager';
 
 const GET_OVERLAY_WINDOW_REQUEST = 7;
 const SUBSTRUCTURE_REDIRECT_MASK = 1 << 20;
@@ -82,8 +83,7 @@ describe('monitors', () => {
 });
 
 test('a full-screen window in front is detected', async () => {
-  display.startProgram('openbox');
-  await waitUntil(() => display.runXdotool('get_num_desktops'));
+  await startWindowManager(display);
   await openRecordingWindow(display);
   const window = await waitUntil(() => display.runXdotool('getactivewindow'));
   expect(platform.desktop.isFullScreenAppInFront()).toBe(false);

@@ -6,22 +6,14 @@ import { startPlatform, stopPlatform } from './support/platform-fixture';
 const NAME = '<b>Pixel</b> & 8';
 /** Longer than the time for which a new dialog ignores keys. */
 const KEYBOARD_DELAY_MS = 1_000;
+import { startWindowManager } from './support/window-manager';
 
 let display, platform, abortController;
-
-/** Waits until Openbox has handled a request. A map request that arrives during its startup can stay queued. */
-async function startWindowManager() {
-  display.startProgram('openbox');
-  await waitUntil(async () => {
-    await display.runXdotool('set_num_desktops', 1);
-    expect(await display.runXdotool('get_num_desktops')).toBe('1\n');
-  });
-}
 
 beforeEach(async () => {
   ({ display, platform } = await startPlatform());
   abortController = new AbortController();
-  await startWindowManager();
+  await startWindowManager(display);
 });
 
 afterEach(() => stopPlatform({ display, platform }));

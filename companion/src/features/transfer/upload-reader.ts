@@ -28,22 +28,13 @@ export class UploadReader implements FileReader {
   }
 
   async read(maxByteCount: number): Promise<Uint8Array> {
-    const parts = [this.remainder];
-    let byteCount = this.remainder.length;
-    // The last read also waits for the end of the request, so that its connection can be reused.
-    while (byteCount < maxByteCount || byteCount === this.remainingByteCount) {
-      const result = await this.iterator.next().catch((error: Error) => {
-        throw new FileError('windowClosed', `the upload ended early: ${error.message}`);
-      });
-      if (result.done) break;
-      parts.push(result.value);
-      byteCount += result.value.length;
-    }
-    const buffer = Buffer.concat(parts, byteCount);
-    const bytes = buffer.subarray(0, maxByteCount);
-    this.remainder = buffer.subarray(maxByteCount);
+    if (this.remainder.length === 0) this.remainder = await this.readBuffer();
+    const bytes = this.remainder.subarray(0, maxByteCount);
+    this.remainder = this.remainder.subarray(bytes.length);
     this.remainingByteCount -= bytes.length;
     this.hash.update(bytes);
+    // The last read also waits for the end of the request, so that its connection can be reused.
+    if (this.remainingByteCount === 0 && this.remainder.length === 0) this.remainder = await this.readBuffer();
     return bytes;
   }
 
@@ -51,5 +42,13 @@ export class UploadReader implements FileReader {
     await this.iterator.return?.();
     this.onClose();
     return this.hash.digest('hex');
+  }
+
+  /** Returns what has arrived, or no bytes at the end of the request. */
+  private async readBuffer(): Promise<Buffer> {
+    const result = await this.iterator.next().catch((error: Error) => {
+      throw new FileError('windowClosed', `the upload ended early: ${error.message}`);
+    });
+    return result.done ? Buffer.alloc(0) : result.value;
   }
 }
